@@ -1,0 +1,36 @@
+import { AsYouType, type CountryCode, parsePhoneNumberFromString } from "libphonenumber-js/min";
+
+const digitsOf = (typed: string): string => typed.replace(/\D/g, "");
+
+export function isPhone(typed: string): boolean {
+  return /^\(?\+?[\d\s()./-]+$/.test(typed) && /^\d{7,15}$/.test(digitsOf(typed));
+}
+
+/**
+ * The international numbers ("+447700900123") that typed digits could mean, likeliest first:
+ * as dialled from the venue's country, then as an international number without its plus.
+ */
+export function phoneReadings(typed: string, country: string): [string, ...string[]] {
+  const digits = digitsOf(typed);
+  const verbatim = `+${digits}`;
+  const hasPlus = typed.includes("+");
+  const dialled = parsePhoneNumberFromString(hasPlus ? verbatim : digits, country as CountryCode);
+
+  if (!dialled || !isPhone(dialled.number)) return [verbatim];
+  return hasPlus || dialled.number === verbatim ? [dialled.number] : [dialled.number, verbatim];
+}
+
+/** The form in which a number is stored, shown and exported. */
+export function normalisePhone(typed: string, country: string): string {
+  const [national, international] = phoneReadings(typed, country);
+  const lostItsPlus =
+    international !== undefined &&
+    !parsePhoneNumberFromString(national)?.isPossible() &&
+    parsePhoneNumberFromString(international)?.isValid();
+  return lostItsPlus ? international : national;
+}
+
+/** Spaces a number, whole or half typed, the way that its country writes it. */
+export function groupPhoneDigits(typed: string, country: string): string {
+  return new AsYouType(country as CountryCode).input((typed.startsWith("+") ? "+" : "") + digitsOf(typed).slice(0, 15));
+}
