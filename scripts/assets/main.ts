@@ -1,0 +1,5 @@
+import { writeIcons } from "./icons";
+import { writeSounds } from "./sounds";
+import { writeTokens } from "./tokens";
+
+await Promise.all([writeTokens(), writeIcons(), writeSounds()]);

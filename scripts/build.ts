@@ -1,0 +1,18 @@
+import { build } from "esbuild";
+import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
+
+execFileSync(process.execPath, [createRequire(import.meta.url).resolve("next/dist/bin/next"), "build"], {
+  stdio: "inherit",
+  env: { ...process.env, NEXT_TELEMETRY_DISABLED: "1" },
+});
+
+await build({
+  entryPoints: { server: "src/server/main.ts" },
+  outdir: "dist",
+  bundle: true,
+  packages: "external",
+  platform: "node",
+  format: "esm",
+  sourcemap: true,
+});

@@ -1,0 +1,43 @@
+import next from "next";
+import { randomBytes } from "node:crypto";
+import type { ServerParts } from "./create-server";
+
+type Mode = "built" | "live";
+
+const SECURITY_HEADERS = new Map([
+  ["x-content-type-options", "nosniff"],
+  ["x-frame-options", "DENY"],
+  ["referrer-policy", "same-origin"],
+  ["permissions-policy", "camera=(), microphone=(), geolocation=()"],
+  ["strict-transport-security", "max-age=31536000"],
+]);
+
+function contentSecurityPolicy(mode: Mode): string {
+  const nonce = randomBytes(16).toString("base64");
+  return [
+    "default-src 'self'",
+    `script-src 'self' 'nonce-${nonce}'${mode === "live" ? " 'unsafe-eval'" : ""}`,
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data:",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join("; ");
+}
+
+/** Readies Next. In "live" mode it compiles pages as they change, and in "built" it serves `npm run build`'s. */
+export async function prepareDashboard(mode: Mode): Promise<ServerParts["dashboard"]> {
+  process.env.NEXT_TELEMETRY_DISABLED = "1";
+  const app = next({ dev: mode === "live" });
+  await app.prepare();
+  const handle = app.getRequestHandler();
+
+  return (request, response) => {
+    const policy = contentSecurityPolicy(mode);
+    // Next takes the nonce for its scripts from the request's copy of the policy.
+    request.headers["content-security-policy"] = policy;
+    response.setHeaders(SECURITY_HEADERS).setHeader("content-security-policy", policy);
+    return handle(request, response);
+  };
+}
