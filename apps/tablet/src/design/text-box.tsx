@@ -1,0 +1,97 @@
+import { type ReactNode, use, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import MaskInput, { type MaskInputProps } from "react-native-mask-input";
+import { ActivityContext } from "./activity-sensor";
+import { MAX_TEXT_SCALE, Text } from "./text";
+import { FONTS, radius, space, TOUCH_TARGET, usePalette } from "./theme";
+
+/** A tablet is shared, so its keyboard must neither offer nor learn what people type. */
+export const FORGETFUL_INPUT = {
+  autoComplete: "off",
+  autoCorrect: false,
+  spellCheck: false,
+  textContentType: "none",
+  importantForAutofill: "no",
+  contextMenuHidden: true,
+} as const;
+
+export interface TextBoxProps extends Omit<MaskInputProps, "onChangeText"> {
+  label: string;
+  onChangeText: (text: string) => void;
+  problem?: string;
+  /** Sits beside the box, where the keyboard can't cover it. */
+  button?: ReactNode;
+}
+
+export function TextBox({
+  label,
+  problem,
+  button,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: TextBoxProps): ReactNode {
+  const { bg, fg, stroke } = usePalette();
+  const reportActivity = use(ActivityContext);
+  const [focused, setFocused] = useState(false);
+  const restingBorder = focused ? stroke.neutralContrast : stroke.neutralWeak;
+  return (
+    <View style={styles.field}>
+      <Text kind="label">{label}</Text>
+      <View style={styles.row}>
+        <MaskInput
+          aria-label={label}
+          placeholder=""
+          placeholderTextColor={fg.neutralSubtle}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          disableFullscreenUI
+          {...FORGETFUL_INPUT}
+          {...input}
+          onChangeText={(text) => {
+            reportActivity();
+            onChangeText(text);
+          }}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { color: fg.neutral, borderColor: problem ? stroke.criticalSolid : restingBorder },
+            input.readOnly && { backgroundColor: bg.disabled },
+            style,
+          ]}
+        />
+        {button}
+      </View>
+      {problem !== undefined && (
+        <Text role="alert" aria-live="polite" kind="label" ink="critical">
+          {problem}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.x2 },
+  row: { flexDirection: "row", gap: space.x3 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET + space.x2,
+    paddingHorizontal: space.x4,
+    borderWidth: 2,
+    borderRadius: radius.r3_5,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    fontFamily: FONTS.medium,
+    fontSize: 22,
+  },
+});

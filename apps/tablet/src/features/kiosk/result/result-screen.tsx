@@ -1,0 +1,34 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactNode } from "react";
+import { Statement } from "~/design/statement";
+import { SeeDesk } from "../notices";
+import { useVisitState } from "../use-visit";
+import { WhichPass, WhoIsCheckingIn } from "./questions";
+import { RecordedResult } from "./recorded-result";
+import { ResultCard } from "./result-card";
+
+export function ResultScreen(): ReactNode {
+  const step = useVisitState((visit) => visit.step);
+  switch (step.name) {
+    case "who":
+      return <WhoIsCheckingIn {...step} />;
+    case "choose":
+      return <WhichPass {...step} />;
+    case "recorded":
+      return <RecordedResult {...step} />;
+    case "no_match":
+      return (
+        <ResultCard leaveLabel="Try again">
+          <Statement icon={SearchX} tint="neutral" title="No match" detail="We couldn't find you with that." />
+        </ResultCard>
+      );
+    case "see_desk":
+      return (
+        <ResultCard leaveLabel="Done">
+          <SeeDesk />
+        </ResultCard>
+      );
+    default:
+      return null;
+  }
+}

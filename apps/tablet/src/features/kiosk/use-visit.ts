@@ -1,0 +1,14 @@
+import { useStore } from "zustand";
+import { oncePerTablet, useTablet } from "~/lib/tablet";
+import type { VisitState } from "./visit/stage";
+import { createVisit, type Visit } from "./visit/visit";
+
+export const visitOf = oncePerTablet(createVisit);
+
+export function useVisit(): Visit {
+  return visitOf(useTablet());
+}
+
+export function useVisitState<Part>(select: (state: VisitState) => Part): Part {
+  return useStore(useVisit().store, select);
+}

@@ -1,0 +1,3 @@
+export function KitchenKeeper(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScoreboardKeeper(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Upkeep(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Metro turns this into the list of every file under app/. */
+export const routes = require.context("./app");
