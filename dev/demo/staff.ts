@@ -1,0 +1,3 @@
+import type { Demo } from "./context";
+
+export async function seedStaff(_demo: Demo): Promise<void> {}
