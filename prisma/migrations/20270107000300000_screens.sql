@@ -12,6 +12,7 @@ CREATE TABLE "Screen" (
   "tokenHash" text UNIQUE,
   "configVersion" integer NOT NULL DEFAULT 1,
   "connectionId" text,
+  "health" jsonb,
   "lastSeenAt" timestamptz(3) NOT NULL,
   "pairedAt" timestamptz(3) NOT NULL
 );
@@ -22,5 +23,6 @@ CREATE TABLE "PairingCode" (
   "venueId" uuid NOT NULL REFERENCES "Venue" ON DELETE CASCADE,
   "codeHash" text NOT NULL UNIQUE,
   "screenId" uuid REFERENCES "Screen" ON DELETE CASCADE,
+  "replacesId" uuid,
   "expiresAt" timestamptz(3) NOT NULL
 );

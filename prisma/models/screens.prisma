@@ -20,6 +20,8 @@ model Screen {
   configVersion    Int        @default(1)
   /// The socket that the screen last opened, until that socket closes.
   connectionId     String?
+  /// What the tablet last said of itself: a ScreenHealth.
+  health           Json?
   lastSeenAt       DateTime   @db.Timestamptz(3)
   pairedAt         DateTime   @db.Timestamptz(3)
 
@@ -31,12 +33,14 @@ model Screen {
 }
 
 model PairingCode {
-  id        String   @id @default(uuid()) @db.Uuid
-  venueId   String   @db.Uuid
-  codeHash  String   @unique
+  id         String   @id @default(uuid()) @db.Uuid
+  venueId    String   @db.Uuid
+  codeHash   String   @unique
   /// The screen that used the code.
-  screenId  String?  @db.Uuid
-  expiresAt DateTime @db.Timestamptz(3)
-  venue     Venue    @relation(fields: [venueId], references: [id], onDelete: Cascade)
-  screen    Screen?  @relation(fields: [screenId], references: [id], onDelete: Cascade)
+  screenId   String?  @db.Uuid
+  /// The screen whose place that one takes.
+  replacesId String?  @db.Uuid
+  expiresAt  DateTime @db.Timestamptz(3)
+  venue      Venue    @relation(fields: [venueId], references: [id], onDelete: Cascade)
+  screen     Screen?  @relation(fields: [screenId], references: [id], onDelete: Cascade)
 }

@@ -1,11 +1,17 @@
 import { z } from "zod";
 import { byIdSchema, clearable, idSchema, instantSchema, requiredText, text } from "../common/schemas";
+import { screenHealthSchema } from "../diagnostics/health";
 import { SCREEN_ROLES } from "../venues/permissions";
 
 const roleSchema = z.enum(SCREEN_ROLES, "Choose a role.");
 
 export const pairRequestSchema = z.object({ code: text(64) });
 export type PairRequest = z.output<typeof pairRequestSchema>;
+
+export const newPairingCodeSchema = z.object({
+  replacesId: idSchema.optional().describe("A screen that hands its name and role to the new one, and is unpaired."),
+});
+export type NewPairingCode = z.output<typeof newPairingCodeSchema>;
 
 export const pairingCodeSchema = z.object({ id: idSchema, code: z.string(), expiresAt: instantSchema });
 export type PairingCode = z.output<typeof pairingCodeSchema>;
@@ -19,6 +25,7 @@ export const screenSchema = z
     leagueIds: z.array(idSchema),
     soundOn: z.boolean(),
     online: z.boolean(),
+    health: screenHealthSchema.nullable().describe("As last heard. Null until the tablet first reports."),
     lastSeenAt: instantSchema,
     pairedAt: instantSchema,
   })
@@ -33,3 +40,8 @@ export const screenChangeSchema = byIdSchema.extend({
   soundOn: z.boolean().optional(),
 });
 export type ScreenChange = z.output<typeof screenChangeSchema>;
+
+export const commandRequestSchema = byIdSchema.extend({
+  command: z.enum(["identify", "restart"], "Use identify or restart."),
+});
+export type CommandRequest = z.output<typeof commandRequestSchema>;
