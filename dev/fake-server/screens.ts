@@ -108,9 +108,11 @@ export function createFakeScreens({ venue, now, publish }: FakeWorld): FakeScree
       readDeviceConfig,
       authenticateScreen: async (token) => screens.get(idsByToken.get(token) ?? ""),
       findPairedScreens: async (ids) => ids.flatMap((id) => screens.get(id) ?? []),
-      // With no dashboard, nobody asks which screens are online.
+      // With no dashboard, nobody asks how screens are doing.
       recordConnected: async () => undefined,
       recordDisconnected: async () => undefined,
+      recordHealth: async () => ({}),
+      takeErrorReport: async () => ({}),
       async unpairSelf({ id }): Promise<Record<string, never>> {
         unpair(id);
         return {};

@@ -7,7 +7,7 @@ import {
   PAIRING_CODE_REFUSED,
   UNAMBIGUOUS_ALPHABET,
 } from "@houselights/core/screens/pairing-code";
-import type { PairingCode, Screen } from "@houselights/core/screens/schemas";
+import type { NewPairingCode, PairingCode, Screen } from "@houselights/core/screens/schemas";
 import { customAlphabet } from "nanoid";
 import { allowance } from "@/lib/runtime/limits";
 import { db, now } from "@/lib/runtime/runtime";
@@ -15,18 +15,19 @@ import { hashSecret, newSecret } from "@/lib/runtime/secrets";
 import { type Transaction, transaction } from "@/lib/runtime/transaction";
 import type { Actor } from "@/lib/venues/actor";
 import { readVenueSettings } from "@/lib/venues/settings";
-import { pairedAt, toScreen } from "./screens";
+import { pairedAt, readScreen, revokeScreen, toScreen } from "./screens";
 
 export const newPairingCode: () => string = customAlphabet(UNAMBIGUOUS_ALPHABET, PAIRING_CODE_LENGTH);
 
-export async function createPairingCode(actor: Actor): Promise<PairingCode> {
+export async function createPairingCode(actor: Actor, { replacesId }: NewPairingCode = {}): Promise<PairingCode> {
+  if (replacesId) await readScreen(actor, { id: replacesId });
   const { hasStaffPin } = await readVenueSettings(actor);
   if (!hasStaffPin) throw new Refusal("conflict", "Set the staff PIN before pairing a screen.");
 
   const code = newPairingCode();
   const expiresAt = new Date(now().getTime() + PAIRING_CODE_LIFETIME);
   const { id } = await db().pairingCode.create({
-    data: { venueId: actor.venue.id, codeHash: hashSecret(code), expiresAt },
+    data: { venueId: actor.venue.id, codeHash: hashSecret(code), replacesId, expiresAt },
   });
   return { id, code, expiresAt: expiresAt.toISOString() };
 }
@@ -40,11 +41,16 @@ async function redeem(tx: Transaction, code: string, token: string): Promise<str
   });
   if (!claimed) return undefined;
 
-  const { venueId } = claimed;
+  const { venueId, replacesId } = claimed;
+  const replaced = replacesId ? await revokeScreen(tx, { id: venueId }, replacesId) : undefined;
   const screen = await tx.db.screen.create({
     data: {
       venueId,
-      name: `Screen ${(await tx.db.screen.count({ where: { venueId } })) + 1}`,
+      name: replaced?.name ?? `Screen ${(await tx.db.screen.count({ where: { venueId } })) + 1}`,
+      role: replaced?.role,
+      stationId: replaced?.stationId,
+      leagueIds: replaced?.leagueIds,
+      soundOn: replaced?.soundOn,
       tokenHash: hashSecret(token),
       pairedAt: at,
       lastSeenAt: at,

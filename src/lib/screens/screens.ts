@@ -1,5 +1,6 @@
 import { fieldRefusal, notFound } from "@houselights/core/common/refusal";
 import type { ById, List } from "@houselights/core/common/schemas";
+import type { ScreenHealth } from "@houselights/core/diagnostics/health";
 import type { Screen, ScreenChange } from "@houselights/core/screens/schemas";
 import type { Prisma, Screen as ScreenRow } from "@/generated/prisma/client";
 import { db } from "@/lib/runtime/runtime";
@@ -23,6 +24,7 @@ export function toScreen(row: ScreenRow): Screen {
     leagueIds: row.leagueIds,
     soundOn: row.soundOn,
     online: isOnline(row),
+    health: row.health as ScreenHealth | null,
     lastSeenAt: row.lastSeenAt.toISOString(),
     pairedAt: row.pairedAt.toISOString(),
   };
@@ -31,6 +33,12 @@ export function toScreen(row: ScreenRow): Screen {
 export async function listScreens({ venue }: Actor): Promise<List<Screen>> {
   const screens = await db().screen.findMany({ where: pairedAt(venue), orderBy: [{ pairedAt: "asc" }, { id: "asc" }] });
   return { items: screens.map(toScreen) };
+}
+
+export async function readScreen({ venue }: Actor, { id }: ById): Promise<Screen> {
+  const screen = await db().screen.findFirst({ where: { id, ...pairedAt(venue) } });
+  if (!screen) throw notFound("screen");
+  return toScreen(screen);
 }
 
 export interface AssignmentChoices {
@@ -82,14 +90,18 @@ export function changeScreen(actor: Actor, change: ScreenChange): Promise<Screen
   });
 }
 
-export function unpairScreen({ venue }: Actor, { id }: ById): Promise<Screen> {
-  return transaction(async (tx) => {
-    const [screen] = await tx.db.screen.updateManyAndReturn({
-      where: { id, ...pairedAt(venue) },
-      data: { tokenHash: null, connectionId: null },
-    });
-    if (!screen) throw notFound("screen");
-    tx.record({ type: "config.changed", venueId: venue.id });
-    return toScreen(screen);
+/** Ends a pairing, and gives the screen. Gives nothing if it wasn't paired with the venue. */
+export async function revokeScreen(tx: Transaction, venue: ById, id: string): Promise<ScreenRow | undefined> {
+  const [screen] = await tx.db.screen.updateManyAndReturn({
+    where: { id, ...pairedAt(venue) },
+    data: { tokenHash: null, connectionId: null },
   });
+  if (screen) tx.record({ type: "config.changed", venueId: venue.id });
+  return screen;
+}
+
+export async function unpairScreen({ venue }: Actor, { id }: ById): Promise<Screen> {
+  const screen = await transaction((tx) => revokeScreen(tx, venue, id));
+  if (!screen) throw notFound("screen");
+  return toScreen(screen);
 }

@@ -1,4 +1,5 @@
 import { DAY } from "@houselights/core/common/time";
+import { expireErrorReports } from "@/lib/diagnostics/error-reports";
 import { db, now } from "@/lib/runtime/runtime";
 import { rows, sql } from "@/lib/runtime/sql";
 
@@ -11,5 +12,6 @@ export async function pruneExpired(): Promise<void> {
   await db().verification.deleteMany(expired);
   await db().invitation.deleteMany(expired);
   await db().registration.deleteMany({ where: { createdAt: beforeYesterday } });
+  await expireErrorReports();
   await rows(sql`DELETE FROM rate_limits WHERE expire < ${beforeYesterday.lt.getTime()}`);
 }

@@ -1,5 +1,12 @@
 import { byIdSchema, listOf, nothingSchema } from "@houselights/core/common/schemas";
-import { pairingCodeSchema, screenChangeSchema, screenSchema } from "@houselights/core/screens/schemas";
+import {
+  commandRequestSchema,
+  newPairingCodeSchema,
+  pairingCodeSchema,
+  screenChangeSchema,
+  screenSchema,
+} from "@houselights/core/screens/schemas";
+import { commandScreen } from "@/lib/screens/commands";
 import { createPairingCode } from "@/lib/screens/pairing";
 import { changeScreen, listScreens, unpairScreen } from "@/lib/screens/screens";
 import { type Route, route } from "../http/route";
@@ -10,7 +17,7 @@ export const screenRoutes: Route[] = [
     path: "/pairing-codes",
     summary: "Make a single-use code that pairs one screen",
     permission: "screens.manage",
-    input: nothingSchema,
+    input: newPairingCodeSchema,
     reply: pairingCodeSchema,
     run: createPairingCode,
   }),
@@ -31,6 +38,15 @@ export const screenRoutes: Route[] = [
     input: screenChangeSchema,
     reply: screenSchema,
     run: changeScreen,
+  }),
+  route({
+    method: "post",
+    path: "/screens/:id/commands",
+    summary: "Have an online screen show its name, or restart",
+    permission: "screens.manage",
+    input: commandRequestSchema,
+    reply: screenSchema,
+    run: commandScreen,
   }),
   route({
     method: "delete",
