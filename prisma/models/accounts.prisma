@@ -11,6 +11,11 @@ model User {
   sessions      Session[]
   accounts      Account[]
   posts         StaffMember[]
+
+  invitationsSent     Invitation[] @relation("sent")
+  invitationsAccepted Invitation[] @relation("accepted")
+  resetLink           ResetLink?   @relation("holder")
+  resetLinksIssued    ResetLink[]  @relation("issuer")
 }
 
 model Session {

@@ -1,5 +1,4 @@
 import type { Failure } from "@houselights/core/common/refusal";
-import { MIN_PASSWORD_LENGTH } from "@houselights/core/venues/passwords";
 import { createAuthClient } from "better-auth/client";
 import type { Outcome } from "@/actions/support/define";
 
@@ -11,7 +10,8 @@ const FIELD_PROBLEMS: Record<string, Record<string, string>> = {
   VALIDATION_ERROR: { root: "Fill in every field, with an email such as name@example.com." },
   INVALID_EMAIL_OR_PASSWORD: { root: "That email and password don't match." },
   USER_ALREADY_EXISTS_USE_ANOTHER_EMAIL: { email: "This email already has an account. Sign in instead." },
-  PASSWORD_TOO_SHORT: { password: `Use at least ${MIN_PASSWORD_LENGTH} characters.` },
+  INVALID_PASSWORD: { currentPassword: "That isn't your current password." },
+  EMAIL_PASSWORD_SIGN_UP_DISABLED: { root: "Sign-up is closed. Ask your venue for an invitation link." },
 };
 
 interface AuthReply {
@@ -27,4 +27,8 @@ export function toOutcome({ error }: AuthReply): Outcome<void> {
     ok: false,
     failure: error.error ?? { code: "invalid_input", message, fields: FIELD_PROBLEMS[error.code ?? ""] },
   };
+}
+
+export async function signIn({ email, password }: { email: string; password: string }): Promise<Outcome<void>> {
+  return toOutcome(await authClient.signIn.email({ email, password }));
 }

@@ -1,4 +1,5 @@
 import { DAY, SECOND } from "@houselights/core/common/time";
+import { MAX_PASSWORD_LENGTH } from "@houselights/core/staff/schemas";
 import { MIN_PASSWORD_LENGTH } from "@houselights/core/venues/passwords";
 import { type Auth as BetterAuth, betterAuth, type BetterAuthOptions } from "better-auth";
 import { prismaAdapter } from "better-auth/adapters/prisma";
@@ -19,11 +20,31 @@ export function createAuth({ appUrl, authSecret, signUpOpen }: AuthSettings, pri
     baseURL: appUrl,
     secret: authSecret,
     database: prismaAdapter(prisma, { provider: "postgresql", transaction: true }),
-    emailAndPassword: { enabled: true, minPasswordLength: MIN_PASSWORD_LENGTH, disableSignUp: !signUpOpen },
+    emailAndPassword: {
+      enabled: true,
+      minPasswordLength: MIN_PASSWORD_LENGTH,
+      maxPasswordLength: MAX_PASSWORD_LENGTH,
+      disableSignUp: !signUpOpen,
+    },
+    databaseHooks: {
+      // Someone who changes their password shuts out whoever holds a reset link too.
+      account: {
+        update: { after: async ({ userId }) => void (await prisma.resetLink.deleteMany({ where: { userId } })) },
+      },
+    },
     session: { expiresIn: (14 * DAY) / SECOND },
     // The server limits these routes itself, counting only failures and across all its processes.
     rateLimit: { enabled: false },
     telemetry: { enabled: false },
     logger: { level: "error", log: (_level, _message, error: unknown) => log.warn({ error }, "sign-in refused") },
   });
+}
+
+/** Whether anyone may create an account. Invited staff always may. */
+export function isSignUpOpen(auth: Auth): boolean {
+  return !auth.options.emailAndPassword?.disableSignUp;
+}
+
+export async function hashPassword(auth: Auth, password: string): Promise<string> {
+  return (await auth.$context).password.hash(password);
 }

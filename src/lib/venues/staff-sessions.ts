@@ -1,5 +1,5 @@
 import type { StaffRole } from "@houselights/core/venues/permissions";
-import { runtime } from "@/lib/runtime/runtime";
+import { db, runtime } from "@/lib/runtime/runtime";
 import { prepared, rows } from "@/lib/runtime/sql";
 import { ACTING_VENUE, type Actor } from "./actor";
 
@@ -36,4 +36,9 @@ export function findStaffBySession(sessionIds: string[]): Promise<StaffActor[]> 
 
 export async function staffOf(account: Account | undefined): Promise<StaffActor | undefined> {
   return account && (await findStaffBySession([account.sessionId]))[0];
+}
+
+/** Chooses the venue that this browser works in. It grants nothing: a session acts only where its account has a role. */
+export async function moveSession({ sessionId }: Account, venueId: string): Promise<void> {
+  await db().session.updateMany({ where: { id: sessionId }, data: { activeVenueId: venueId } });
 }

@@ -1,32 +1,40 @@
+import { parseInput } from "@houselights/core/common/parse-input";
+import { newAccountSchema, passwordChangeSchema } from "@houselights/core/staff/schemas";
 import type { Context } from "hono";
 import { allowance } from "@/lib/runtime/limits";
 import { runtime } from "@/lib/runtime/runtime";
 import type { Api, ApiEnv } from "./api";
 import { readJson } from "./request-body";
 
-const at = (...paths: string[]): string[] => paths.map((path) => `/api/auth/${path}`);
+function passOn({ req }: Context<ApiEnv>, body?: object): Promise<Response> {
+  const request = new Request(req.url, { method: req.method, headers: req.header(), body: JSON.stringify(body) });
+  return runtime().auth.handler(request);
+}
 
-async function passOn({ req, env }: Context<ApiEnv>): Promise<Response> {
-  const body = req.method === "POST" ? JSON.stringify(await readJson(env.incoming)) : undefined;
-  return runtime().auth.handler(new Request(req.url, { method: req.method, headers: req.header(), body }));
+async function passOnPassword(context: Context<ApiEnv>, body: object): Promise<Response> {
+  const guesses = allowance("wrongPasswords", context.var.address());
+  await guesses.check();
+  const response = await passOn(context, body);
+  if (!response.ok) await guesses.spend();
+  return response;
 }
 
 /** Only these of better-auth's routes are served. */
 export function serveAuth(api: Api): void {
-  api.on("post", at("sign-in/email", "change-password", "reset-password"), async (context) => {
-    const guesses = allowance("wrongPasswords", context.var.address());
-    await guesses.check();
-    const response = await passOn(context);
-    if (!response.ok) await guesses.spend();
-    return response;
+  api.get("/api/auth/get-session", (context) => passOn(context));
+  api.post("/api/auth/sign-out", (context) => passOn(context, {}));
+  api.post("/api/auth/sign-in/email", async (context) => passOnPassword(context, await readJson(context.env.incoming)));
+
+  api.post("/api/auth/change-password", async (context) => {
+    const change = parseInput(passwordChangeSchema, await readJson(context.env.incoming));
+    return passOnPassword(context, { ...change, revokeOtherSessions: true });
   });
 
-  api.on("post", at("sign-up/email"), async (context) => {
+  api.post("/api/auth/sign-up/email", async (context) => {
+    const account = parseInput(newAccountSchema, await readJson(context.env.incoming));
     const signUps = allowance("signUps", context.var.address());
     await signUps.check();
     await signUps.spend();
-    return passOn(context);
+    return passOn(context, account);
   });
-
-  api.on(["get", "post"], at("get-session", "sign-out"), passOn);
 }

@@ -1,32 +1,33 @@
 "use client";
 
-import { fieldRefusal } from "@houselights/core/common/refusal";
-import { MIN_PASSWORD_LENGTH } from "@houselights/core/venues/passwords";
 import type { ReactNode } from "react";
+import { joinWithNewAccountAction } from "@/actions/account";
 import type { Outcome } from "@/actions/support/define";
-import { authClient, toOutcome } from "@/components/layout/auth-client";
+import { NewPasswordField } from "@/app/_components/new-password-field";
+import { authClient, signIn, toOutcome } from "@/components/layout/auth-client";
 import { TextField } from "@/components/ui/fields";
 import { EntryForm } from "./entry-form";
 
 const BLANK = { name: "", email: "", password: "" };
 
-async function signUp(account: typeof BLANK): Promise<Outcome<void>> {
-  if (!account.name.trim()) return { ok: false, failure: fieldRefusal("name", "Enter your name.").failure };
-  return toOutcome(await authClient.signUp.email(account));
-}
+/** With an invitation's token the new account joins that venue. Without one, it goes on to set up its own. */
+export function SignUpForm({ token }: { token?: string }): ReactNode {
+  async function signUp(account: typeof BLANK): Promise<Outcome<void>> {
+    if (!token) return toOutcome(await authClient.signUp.email(account));
+    const joined = await joinWithNewAccountAction({ ...account, token });
+    return joined.ok ? signIn(account) : joined;
+  }
 
-export function SignUpForm({ leadsTo }: { leadsTo: string }): ReactNode {
   return (
-    <EntryForm action={signUp} defaults={BLANK} submitLabel="Create account" leadsTo={leadsTo}>
-      <TextField name="name" label="Your name" autoComplete="name" maxLength={80} />
+    <EntryForm
+      action={signUp}
+      defaults={BLANK}
+      submitLabel={token ? "Create account and join" : "Create account"}
+      leadsTo={token ? "/dashboard" : "/new-venue"}
+    >
+      <TextField name="name" label="Your name" autoComplete="name" />
       <TextField name="email" label="Email" type="email" autoComplete="username" />
-      <TextField
-        name="password"
-        label="Password"
-        type="password"
-        autoComplete="new-password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-      />
+      <NewPasswordField name="password" label="Password" />
     </EntryForm>
   );
 }
