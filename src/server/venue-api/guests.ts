@@ -13,6 +13,7 @@ import {
 import { addEntitlement, changeEntitlement } from "@/lib/guests/entitlements";
 import { changeGuest, createGuest, readGuest } from "@/lib/guests/guests";
 import { searchGuests } from "@/lib/guests/search";
+import { eraseGuest } from "@/lib/privacy/erase";
 import { type Route, route } from "../http/route";
 
 export const guestRoutes: Route[] = [
@@ -51,6 +52,15 @@ export const guestRoutes: Route[] = [
     input: guestChangeSchema,
     reply: guestRecordSchema,
     run: changeGuest,
+  }),
+  route({
+    method: "delete",
+    path: "/guests/:id",
+    summary: "Erase a guest for good, keeping anonymous totals",
+    permission: "guests.erase",
+    input: byIdSchema,
+    reply: byIdSchema,
+    run: eraseGuest,
   }),
   route({
     method: "post",

@@ -15,6 +15,7 @@ import { searchGuests } from "@/lib/guests/search";
 import { now } from "@/lib/runtime/runtime";
 import { StandingTag } from "../_components/standing-tag";
 import { AddGuest } from "./_components/add-guest";
+import { CONTACT_COLUMN, MEMBER_NUMBER_COLUMN } from "./_components/guest-columns";
 
 export const metadata: Metadata = { title: "Guests" };
 
@@ -63,21 +64,12 @@ export default async function GuestsPage(page: PageInput): Promise<ReactNode> {
           }
           columns={[
             { heading: "Name", cell: ({ id, name }) => <RowLink href={`/dashboard/guests/${id}`}>{name}</RowLink> },
-            {
-              heading: "Contact",
-              minor: true,
-              cell: ({ email, phone }) => (
-                <>
-                  <span className="wrap-anywhere">{email}</span>
-                  <Aside>{phone}</Aside>
-                </>
-              ),
-            },
+            CONTACT_COLUMN,
             {
               heading: "Booking, membership or pass",
               cell: ({ entitlements }) => <MainEntitlement entitlements={entitlements} />,
             },
-            { heading: "Member number", kind: "number", minor: true, cell: ({ memberNumber }) => memberNumber },
+            MEMBER_NUMBER_COLUMN,
           ]}
         />
         <PageLinks nextCursor={guests.nextCursor} />

@@ -11,6 +11,7 @@ import { CardPanel } from "./_components/card-panel";
 import { DetailsPanel } from "./_components/details-panel";
 import { AddEntitlement } from "./_components/entitlement-forms";
 import { EntitlementsPanel } from "./_components/entitlements-panel";
+import { PrivacyPanel } from "./_components/privacy-panel";
 import { VisitsPanel } from "./_components/visits-panel";
 
 export const metadata: Metadata = { title: "Guest" };
@@ -39,6 +40,7 @@ export default async function GuestPage(page: PageInput): Promise<ReactNode> {
         <div className="grid min-w-0 gap-x5">
           <DetailsPanel guest={guest} venue={staff.venue} />
           <CardPanel guest={guest} />
+          <PrivacyPanel guest={guest} role={staff.role} />
         </div>
       </div>
     </>

@@ -1,0 +1,58 @@
+import type { ById } from "@houselights/core/common/schemas";
+import type { Entitlement } from "@houselights/core/guests/entitlement-schemas";
+import type { Guest } from "@houselights/core/guests/schemas";
+import type { CheckIn, CounterOrder } from "@/generated/prisma/client";
+import { readGuest } from "@/lib/guests/guests";
+import { db, now } from "@/lib/runtime/runtime";
+import { rows, sql } from "@/lib/runtime/sql";
+import type { Actor } from "@/lib/venues/actor";
+import { findMentions, isAbout, type Mention } from "./mentions";
+
+type Visit = Pick<
+  CheckIn,
+  "createdAt" | "status" | "reason" | "entitlementId" | "spentVisit" | "decidedAt" | "undoneAt"
+>;
+type Purchase = Pick<CounterOrder, "number" | "people" | "totalMinor" | "status" | "createdAt" | "settledAt">;
+
+/** Everything held on one guest, and nothing that says who anyone else is. */
+export interface GuestFile {
+  venue: string;
+  exportedAt: Date;
+  guest: Guest;
+  acceptedTerms: string | null;
+  entitlements: Entitlement[];
+  checkIns: (Visit & { screen: string | null })[];
+  orders: (Purchase & { product: string; currency: string })[];
+  namedAsFriend: Pick<Mention, "name" | "contact" | "product" | "status" | "createdAt">[];
+}
+
+export async function readGuestFile(actor: Actor, { id }: ById): Promise<GuestFile> {
+  const { venue } = actor;
+  const { entitlements, ...guest } = await readGuest(actor, { id });
+  const [terms, checkIns, orders, mentions] = await Promise.all([
+    db().terms.findFirst({ where: { venueId: venue.id, version: guest.termsVersion ?? 0 } }),
+    rows<GuestFile["checkIns"][number]>(sql`
+      SELECT c."createdAt", c.status, c.reason, c."entitlementId", c."spentVisit", c."decidedAt", c."undoneAt",
+             s.name AS screen
+      FROM "CheckIn" c LEFT JOIN "Screen" s ON s.id = c."deviceId"
+      WHERE c."guestId" = ${id} ORDER BY c."createdAt"`),
+    rows<GuestFile["orders"][number]>(sql`
+      SELECT o.number, p.name AS product, o.people, o."totalMinor", ${venue.currency}::text AS currency, o.status,
+             o."createdAt", o."settledAt"
+      FROM "CounterOrder" o JOIN "Product" p ON p.id = o."productId"
+      WHERE o."guestId" = ${id} ORDER BY o."createdAt"`),
+    findMentions({ rows }, venue.id, guest),
+  ]);
+  return {
+    venue: venue.name,
+    exportedAt: now(),
+    guest,
+    acceptedTerms: terms?.body ?? null,
+    entitlements,
+    checkIns,
+    orders,
+    namedAsFriend: mentions
+      .filter((mention) => isAbout(guest, mention))
+      .map(({ name, contact, product, status, createdAt }) => ({ name, contact, product, status, createdAt })),
+  };
+}
