@@ -15,14 +15,10 @@ jest.mock("expo-camera", () => ({
   CameraView: "CameraView",
   useCameraPermissions: () => [{ granted: true }, jest.fn(), jest.fn()],
 }));
-jest.mock("expo-constants", () => {
-  const actual = jest.requireActual("expo-constants");
-  return {
-    ...actual,
-    __esModule: true,
-    default: { ...actual.default, expoConfig: jest.requireActual("../app.json").expo },
-  };
-});
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `houselights://${path}`,
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock("expo-secure-store", () => {
