@@ -10,6 +10,7 @@ import { createDice } from "../dice";
 import logins from "../logins.json" with { type: "json" };
 import { BRITAIN, openVenue, signUp } from "../open-venue";
 import type { Demo } from "./context";
+import { seedDoor } from "./door";
 import { seedGuests } from "./guests";
 import { seedKitchen } from "./kitchen";
 import { seedLeagues } from "./leagues";
@@ -35,7 +36,7 @@ async function openDemoVenue(login: (typeof logins.venues)[number], index: numbe
 
 async function furnish(demo: Demo): Promise<void> {
   await setLogo(demo.owner, { file: new File([await readFile(new URL("logo.svg", import.meta.url))], "logo.svg") });
-  for (const seed of [seedStaff, seedGuests, seedKitchen, seedLeagues]) {
+  for (const seed of [seedStaff, seedGuests, seedDoor, seedKitchen, seedLeagues]) {
     await seed(demo);
     demo.clock.reset();
   }

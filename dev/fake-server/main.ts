@@ -1,10 +1,12 @@
 import { SCREEN_ROLES } from "@houselights/core/venues/permissions";
 import { cast } from "../demo/cast";
+import { PRODUCTS } from "../demo/products";
 import { startFakeServer } from ".";
 import { FAKE_PIN } from "./screens";
 
 const server = await startFakeServer(Number(process.env.PORT ?? 3100));
 cast().forEach(server.door.addGuest);
+PRODUCTS.forEach(server.door.addProduct);
 server.kitchen.addSamples();
 server.scoreboard.addSamples();
 

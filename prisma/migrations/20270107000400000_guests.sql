@@ -34,8 +34,10 @@ CREATE TABLE "Entitlement" (
   "label" text NOT NULL,
   "validFrom" timestamptz(3) NOT NULL,
   "validTo" timestamptz(3) NOT NULL,
+  "startsAt" timestamptz(3),
   "visitsLeft" integer CHECK ("visitsLeft" >= 0),
   "status" "EntitlementStatus" NOT NULL DEFAULT 'active',
   "createdAt" timestamptz(3) NOT NULL
 );
 CREATE INDEX ON "Entitlement" ("guestId");
+CREATE INDEX "Entitlement_bookings_idx" ON "Entitlement" ("venueId", "validFrom") WHERE "type" = 'booking';

@@ -6,6 +6,7 @@ CREATE TABLE "Registration" (
   "screenId" uuid NOT NULL,
   "id" uuid NOT NULL,
   "guestId" uuid NOT NULL REFERENCES "Guest" ON DELETE CASCADE,
+  "madeGuest" boolean NOT NULL DEFAULT false,
   "createdAt" timestamptz(3) NOT NULL,
   PRIMARY KEY ("screenId", "id")
 );
@@ -35,6 +36,9 @@ CREATE TABLE "CounterOrder" (
   "number" integer NOT NULL,
   "guestId" uuid NOT NULL REFERENCES "Guest" ON DELETE CASCADE,
   "productId" uuid NOT NULL REFERENCES "Product" ON DELETE CASCADE,
+  "productName" text NOT NULL,
+  "visits" integer NOT NULL,
+  "validDays" integer NOT NULL,
   "people" integer NOT NULL,
   "totalMinor" integer NOT NULL,
   "status" "OrderStatus" NOT NULL DEFAULT 'unpaid',

@@ -46,6 +46,8 @@ model Entitlement {
   label      String
   validFrom  DateTime          @db.Timestamptz(3)
   validTo    DateTime          @db.Timestamptz(3)
+  /// When a booking made in the dashboard begins. It is valid from a little earlier.
+  startsAt   DateTime?         @db.Timestamptz(3)
   visitsLeft Int?
   status     EntitlementStatus @default(active)
   createdAt  DateTime          @db.Timestamptz(3)

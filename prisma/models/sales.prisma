@@ -14,6 +14,8 @@ model Registration {
   screenId  String   @db.Uuid
   id        String   @db.Uuid
   guestId   String   @db.Uuid
+  /// False when the name and contact were those of an existing guest.
+  madeGuest Boolean  @default(false)
   createdAt DateTime @db.Timestamptz(3)
   guest     Guest    @relation(fields: [guestId], references: [id], onDelete: Cascade)
 
@@ -45,22 +47,26 @@ model OrderNumberRun {
 }
 
 model CounterOrder {
-  id         String        @id @db.Uuid
-  venueId    String        @db.Uuid
-  number     Int
-  guestId    String        @db.Uuid
-  productId  String        @db.Uuid
+  id          String        @id @db.Uuid
+  venueId     String        @db.Uuid
+  number      Int
+  guestId     String        @db.Uuid
+  productId   String        @db.Uuid
+  /// The product as it was sold, whatever is done to it later.
+  productName String
+  visits      Int
+  validDays   Int
   /// The buyer and their friends.
-  people     Int
-  totalMinor Int
-  status     OrderStatus   @default(unpaid)
-  createdAt  DateTime      @db.Timestamptz(3)
+  people      Int
+  totalMinor  Int
+  status      OrderStatus   @default(unpaid)
+  createdAt   DateTime      @db.Timestamptz(3)
   /// When it was paid or cancelled.
-  settledAt  DateTime?     @db.Timestamptz(3)
-  venue      Venue         @relation(fields: [venueId], references: [id], onDelete: Cascade)
-  guest      Guest         @relation(fields: [guestId], references: [id], onDelete: Cascade)
-  product    Product       @relation(fields: [productId], references: [id], onDelete: Cascade)
-  friends    OrderFriend[]
+  settledAt   DateTime?     @db.Timestamptz(3)
+  venue       Venue         @relation(fields: [venueId], references: [id], onDelete: Cascade)
+  guest       Guest         @relation(fields: [guestId], references: [id], onDelete: Cascade)
+  product     Product       @relation(fields: [productId], references: [id], onDelete: Cascade)
+  friends     OrderFriend[]
 
   @@index([venueId, createdAt])
   @@index([guestId])

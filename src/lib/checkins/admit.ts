@@ -16,7 +16,10 @@ interface StoredHistory {
 }
 
 /** `answeredBy` is the referral that this attempt was given before, in place of a check-in of its own. */
-async function readHistory(tx: SqlTransaction, attempt: Attempt): Promise<GuestHistory & { answeredBy?: string }> {
+export async function readHistory(
+  tx: SqlTransaction,
+  attempt: Attempt,
+): Promise<GuestHistory & { answeredBy?: string }> {
   const { id, guestId } = attempt;
   const [stored] = await tx.rows<StoredHistory>(prepared`
     SELECT

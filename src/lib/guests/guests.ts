@@ -12,7 +12,7 @@ import { guestsOf, nameColumns, newMemberNumber, newQrCode, toGuest } from "./gu
 
 type DetailColumns = Partial<Pick<GuestRow, "email" | "phone" | "memberNumber" | "qrCode" | "dateOfBirth">>;
 
-function detailColumns(venue: ActingVenue, details: Omit<GuestChange, "id">): DetailColumns {
+export function detailColumns(venue: ActingVenue, details: Omit<GuestChange, "id">): DetailColumns {
   const { email, phone, memberNumber, qrCode, dateOfBirth } = details;
   const born = typeof dateOfBirth === "string" ? new Date(dateOfBirth) : dateOfBirth;
   if (born && born > now()) throw fieldRefusal("dateOfBirth", "A date of birth can't be in the future.");

@@ -12,7 +12,7 @@ import { toGuest } from "./guest-rows";
 const escapeLike = (text: string): string => text.replace(/[\\%_]/g, "\\$&");
 
 /** Any part of a name in any order, the start of an email, or a whole member number, code or phone number. */
-function matching(query: string, country: string): Sql {
+export function guestsMatching(query: string, country: string): Sql {
   const words = searchableName(query).split(" ");
   const inName = words.map((word) => sql`"searchName" LIKE ${`%${escapeLike(word)}%`}`);
   return sql`(
@@ -28,7 +28,7 @@ export async function searchGuests({ venue }: Actor, { q, cursor }: GuestSearch)
   const found = await rows<{ id: string }>(sql`
     SELECT id FROM "Guest"
     WHERE ${ours} AND "erasedAt" IS NULL
-      ${q ? sql`AND ${matching(q, venue.country)}` : empty}
+      ${q ? sql`AND ${guestsMatching(q, venue.country)}` : empty}
       ${cursor ? sql`AND ("searchName", id) > (SELECT "searchName", id FROM "Guest" WHERE id = ${cursor} AND ${ours})` : empty}
     ORDER BY "searchName", id
     LIMIT ${PAGE_SIZE + 1}`);

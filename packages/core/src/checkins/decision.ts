@@ -44,7 +44,7 @@ function reasonAgainst(entitlements: Entitlement[], now: Date): ReferralReason {
   return REFERRAL_REASONS.find((reason) => standings.includes(reason)) ?? "no_entitlement";
 }
 
-function spendVisit(entitlement: Entitlement): Entitlement {
+export function spendVisit(entitlement: Entitlement): Entitlement {
   return entitlement.visitsLeft === null ? entitlement : { ...entitlement, visitsLeft: entitlement.visitsLeft - 1 };
 }
 

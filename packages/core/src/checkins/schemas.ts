@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, instantSchema, pageQuerySchema } from "../common/schemas";
+import { byIdSchema, dateSchema, idSchema, instantSchema, pageQuerySchema, text } from "../common/schemas";
 import { entitlementSchema } from "../guests/entitlement-schemas";
 import { REFERRAL_REASONS } from "./reasons";
 
@@ -37,3 +37,24 @@ export const checkInQuerySchema = pageQuerySchema.extend({
   status: statusSchema.optional(),
 });
 export type CheckInQuery = z.output<typeof checkInQuerySchema>;
+
+export const checkInLogQuerySchema = checkInQuerySchema.extend({
+  date: dateSchema.optional(),
+  q: text(120).optional(),
+});
+export type CheckInLogQuery = z.output<typeof checkInLogQuerySchema>;
+
+export const referralQuerySchema = z.object({
+  status: z.literal("pending_staff", "A screen can list only pending_staff.").optional(),
+});
+
+export const referralSchema = checkInSchema.extend({ displayName: z.string() });
+export type Referral = z.output<typeof referralSchema>;
+
+export const rulingSchema = byIdSchema.extend({
+  decision: z.enum(["approved", "rejected"], "Use approved or rejected."),
+});
+export type Ruling = z.output<typeof rulingSchema>;
+
+export const decidedCheckInSchema = z.object({ checkIn: checkInSchema });
+export type DecidedCheckIn = z.output<typeof decidedCheckInSchema>;

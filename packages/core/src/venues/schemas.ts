@@ -21,3 +21,6 @@ export type LogoUpload = z.output<typeof logoUploadSchema>;
 
 export const newApiKeySchema = z.object({ name: requiredText(60, "Say what the key is for.") });
 export type NewApiKey = z.output<typeof newApiKeySchema>;
+
+export const newTermsSchema = z.object({ body: requiredText(20_000, "The terms can't be empty.") });
+export type NewTerms = z.output<typeof newTermsSchema>;

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { RowLink } from "@/components/ui/link";
+import { Tag } from "@/components/ui/tag";
+
+interface GuestLinkProps {
+  id: string;
+  /** Null for a guest who has been erased. */
+  name: string | null;
+  needsTerms?: boolean;
+}
+
+export function GuestLink({ id, name, needsTerms }: GuestLinkProps): ReactNode {
+  if (name === null) return <span className="text-fg-neutral-muted">Erased guest</span>;
+  return (
+    <span className="inline-flex flex-wrap items-center gap-x-x2 gap-y-x1">
+      <RowLink href={`/dashboard/guests/${id}`}>{name}</RowLink>
+      {needsTerms && <Tag>Terms not accepted</Tag>}
+    </span>
+  );
+}
