@@ -11,6 +11,7 @@ import { readVenueSettings } from "@/lib/venues/settings";
 import { StaffPinField } from "../_components/staff-pin-field";
 import { ApiKeysPanel } from "./_components/api-keys-panel";
 import { LogoPanel } from "./_components/logo-panel";
+import { NightlyWindowPanel } from "./_components/nightly-window-panel";
 
 export const metadata: Metadata = { title: "Settings" };
 
@@ -22,16 +23,19 @@ export default async function SettingsPage(): Promise<ReactNode> {
     <>
       <PageHeading title="Settings" description="Changes reach your screens at once." />
       <div className="grid items-start gap-x5 xl:grid-cols-2">
-        <Panel title="Venue">
-          <ActionForm
-            action={changeVenueDetailsAction}
-            defaults={{ name, country, timeZone, currency }}
-            submitLabel="Save"
-            done="Venue saved"
-          >
-            <VenueFields fixedCurrency={currencyFixed ? currency : undefined} />
-          </ActionForm>
-        </Panel>
+        <div className="grid min-w-0 gap-x5">
+          <Panel title="Venue">
+            <ActionForm
+              action={changeVenueDetailsAction}
+              defaults={{ name, country, timeZone, currency }}
+              submitLabel="Save"
+              done="Venue saved"
+            >
+              <VenueFields fixedCurrency={currencyFixed ? currency : undefined} />
+            </ActionForm>
+          </Panel>
+          <NightlyWindowPanel staff={staff} />
+        </div>
         <div className="grid min-w-0 gap-x5">
           <LogoPanel logoPath={logoPath} />
           <Panel

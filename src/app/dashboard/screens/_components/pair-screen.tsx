@@ -46,6 +46,8 @@ export function PairScreen({ hasStaffPin, choices }: { hasStaffPin: boolean; cho
       )}
       {step?.name === "code" && (
         <PairingCodeModal
+          title="Pair a screen"
+          description="Open Houselights on the tablet, then scan or type this code."
           code={step.code}
           onRenew={showNewCode}
           onPaired={(screen) => setStep({ name: "role", screen })}

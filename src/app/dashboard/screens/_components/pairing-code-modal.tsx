@@ -9,18 +9,17 @@ import { useLiveTopics } from "@/components/live/live-topics";
 import { TimeLeft, useServerTime } from "@/components/live/server-clock";
 import { Button } from "@/components/ui/button";
 import { EmptyHint } from "@/components/ui/empty-hint";
-import { Modal } from "@/components/ui/modal";
+import { Modal, type ModalProps } from "@/components/ui/modal";
 import { QrCode } from "@/components/ui/qr-code";
 import { callAction } from "@/components/ui/use-action";
 
-interface PairingCodeModalProps {
+interface PairingCodeModalProps extends Omit<ModalProps, "children"> {
   code: PairingCode;
   onRenew: () => void;
   onPaired: (screen: Screen) => void;
-  onClose: () => void;
 }
 
-export function PairingCodeModal({ code, onRenew, onPaired, onClose }: PairingCodeModalProps): ReactNode {
+export function PairingCodeModal({ code, onRenew, onPaired, ...modal }: PairingCodeModalProps): ReactNode {
   const hasExpired = useServerTime() >= Date.parse(code.expiresAt);
   useLiveTopics(["screens"], async () => {
     const outcome = await callAction(findScreenPairedByAction, { id: code.id });
@@ -28,11 +27,7 @@ export function PairingCodeModal({ code, onRenew, onPaired, onClose }: PairingCo
   });
 
   return (
-    <Modal
-      title="Pair a screen"
-      description="Open Houselights on the tablet, then scan or type this code."
-      onClose={onClose}
-    >
+    <Modal {...modal}>
       {hasExpired ? (
         <EmptyHint icon={TimerOff} title="This code has expired" hint="A code works once, for 10 minutes.">
           <Button look="brand" onClick={onRenew}>
