@@ -1,0 +1,49 @@
+/// <reference types="node" />
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import { existsSync } from "node:fs";
+import { relative, resolve } from "node:path";
+
+function readServerUrl(): URL {
+  const address = process.env.EXPO_PUBLIC_API_URL ?? "";
+  // Socket.IO would take a path for a namespace.
+  if (!/^https?:\/\/[^\s/?#]+\/?$/.test(address)) {
+    throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, with no path, such as https://example.com.");
+  }
+  return new URL(address);
+}
+
+/** With no certificate to check them against, the app takes no updates at all. */
+function updatesFrom(server: URL, projectRoot: string): ExpoConfig["updates"] {
+  const named = process.env.UPDATES_CERTIFICATE;
+  const certificate = resolve(projectRoot, named ?? "update-certificate.pem");
+  const hasCertificate = named === undefined ? existsSync(certificate) : named !== "";
+  if (!hasCertificate) return { enabled: false };
+  return {
+    url: new URL("/updates/manifest", server).href,
+    // The app looks for updates itself, so that starting never waits on the network.
+    checkAutomatically: "ON_ERROR_RECOVERY",
+    codeSigningCertificate: relative(projectRoot, certificate),
+    codeSigningMetadata: { keyid: "root", alg: "rsa-v1_5-sha256" },
+  };
+}
+
+/** Adds to app.json whatever depends on the server that the app is built for. */
+export default function configure({ config, projectRoot }: ConfigContext): Partial<ExpoConfig> {
+  const server = readServerUrl();
+  const isPlainHttp = server.protocol === "http:";
+  return {
+    ...config,
+    runtimeVersion: config.version,
+    updates: updatesFrom(server, projectRoot),
+    ios: {
+      ...config.ios,
+      infoPlist: {
+        ...config.ios?.infoPlist,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: isPlainHttp },
+        // Such a server is on the venue's own network, which iPadOS asks about by itself.
+        ...(isPlainHttp && { NSLocalNetworkUsageDescription: "Your venue's Houselights server is on this network." }),
+      },
+    },
+    plugins: [...(config.plugins ?? []), ["expo-build-properties", { android: { usesCleartextTraffic: isPlainHttp } }]],
+  };
+}
