@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { byIdSchema, clearable, idSchema, requiredText, text, wholeNumber } from "../common/schemas";
+import { amountSchema, byIdSchema, clearable, idSchema, requiredText, text, wholeNumber } from "../common/schemas";
 import { ORDER_LIMITS } from "./order-limits";
 import { ticketSchema } from "./ticket-schemas";
 
@@ -41,11 +41,16 @@ export type TillLine = z.output<typeof tillLineSchema>;
 export const tillOrderSchema = newKitchenOrderSchema.extend({
   orderId: idSchema.optional(),
   items: lines(tillLineSchema),
+  /** What the till said to charge. The order is refused if the menu now says otherwise. */
+  shownTotalMinor: amountSchema.optional(),
 });
 export type TillOrder = z.output<typeof tillOrderSchema>;
 
 export const itemVoidSchema = byIdSchema.extend({ voidedQty: wholeNumber(0, ORDER_LIMITS.qty) });
 export type ItemVoid = z.output<typeof itemVoidSchema>;
+
+export const orderVoidsSchema = byIdSchema.extend({ items: lines(itemVoidSchema) });
+export type OrderVoids = z.output<typeof orderVoidsSchema>;
 
 export const kitchenOrderSchema = z
   .object({ id: idSchema, number: z.int(), label: z.string(), tickets: z.array(ticketSchema) })

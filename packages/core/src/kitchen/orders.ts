@@ -1,6 +1,7 @@
-import { fieldRefusal } from "../common/refusal";
+import { fieldRefusal, notFound } from "../common/refusal";
 import type { ItemVoid, KitchenOrder, OrderLine } from "./order-schemas";
 import type { Ticket, TicketItem } from "./ticket-schemas";
+import { isCancelled, isOpen } from "./ticket-state";
 
 export type OrderHead = Omit<KitchenOrder, "tickets">;
 
@@ -36,6 +37,22 @@ export function splitIntoTickets(
     tapIds: [],
     version: 1,
   }));
+}
+
+/** The order that these tickets belong to. No tickets means no such order. */
+export function orderOf(tickets: Ticket[]): KitchenOrder {
+  const [first] = tickets;
+  if (!first) throw notFound("order");
+  return { id: first.orderId, number: Number(first.orderNumber), label: first.label, tickets };
+}
+
+export type OrderStage = "cooking" | "ready" | "cancelled";
+
+/** A cancelled ticket that its cook has yet to clear doesn't hold up the rest of the order. */
+export function stageOf(tickets: Ticket[]): OrderStage {
+  const wanted = tickets.filter((ticket) => !isCancelled(ticket));
+  if (wanted.length === 0) return "cancelled";
+  return wanted.some(isOpen) ? "cooking" : "ready";
 }
 
 function voidItem(item: TicketItem, voidedQty: number = item.voidedQty): TicketItem {

@@ -5,6 +5,13 @@ export function isChosen(choices: Choice[], { group, option }: Choice): boolean 
   return choices.some((choice) => choice.group === group && choice.option === option);
 }
 
+/** The first option of each pick-one group. */
+export function usualChoices({ optionGroups }: MenuItem): Choice[] {
+  return optionGroups.flatMap(({ name, pick, options: [first] }) =>
+    pick === "one" && first ? [{ group: name, option: first.name }] : [],
+  );
+}
+
 export interface Quote {
   /** For one, with its options. */
   priceMinor: number;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { idSchema, instantSchema } from "../common/schemas";
 
-const ticketItemSchema = z.object({
+export const ticketItemSchema = z.object({
   id: idSchema,
   name: z.string(),
   qty: z.int(),
