@@ -1,3 +1,149 @@
-import type { Route } from "../http/route";
+import { byIdSchema, listOf, nothingSchema } from "@houselights/core/common/schemas";
+import {
+  additionSchema,
+  adjustmentSchema,
+  leagueChangeSchema,
+  leagueSchema,
+  newAdjustmentSchema,
+  newLeagueSchema,
+  tableRowSchema,
+  teamChangeSchema,
+  teamSchema,
+} from "@houselights/core/leagues/league-schemas";
+import { matchChangeSchema, matchSchema, newGoalSchema, newMatchSchema } from "@houselights/core/leagues/match-schemas";
+import { addAdjustment, removeAdjustment } from "@/lib/leagues/adjustments";
+import { scoreGoal, undoGoal } from "@/lib/leagues/goals";
+import { changeLeague, createLeague, listLeagues } from "@/lib/leagues/leagues";
+import { addMatch, changeMatch, removeMatch } from "@/lib/leagues/matches";
+import { listMatches, listTeams, readLeagueTable } from "@/lib/leagues/seasons";
+import { changeTeam } from "@/lib/leagues/teams";
+import { type Route, route } from "../http/route";
 
-export const leagueRoutes: Route[] = [];
+export const leagueRoutes: Route[] = [
+  route({
+    method: "get",
+    path: "/leagues",
+    summary: "List leagues",
+    permission: "leagues.manage",
+    input: nothingSchema,
+    reply: listOf(leagueSchema),
+    run: listLeagues,
+  }),
+  route({
+    method: "post",
+    path: "/leagues",
+    summary: "Add a league",
+    permission: "leagues.manage",
+    input: newLeagueSchema,
+    reply: leagueSchema,
+    run: createLeague,
+  }),
+  route({
+    method: "patch",
+    path: "/leagues/:id",
+    summary: "Change a league's name or rules",
+    permission: "leagues.manage",
+    input: leagueChangeSchema,
+    reply: leagueSchema,
+    run: changeLeague,
+  }),
+  route({
+    method: "get",
+    path: "/leagues/:id/table",
+    summary: "Read a league's table, in rank order",
+    permission: "leagues.manage",
+    input: byIdSchema,
+    reply: listOf(tableRowSchema),
+    run: readLeagueTable,
+  }),
+  route({
+    method: "get",
+    path: "/leagues/:id/teams",
+    summary: "List a league's teams",
+    permission: "leagues.manage",
+    input: byIdSchema,
+    reply: listOf(teamSchema),
+    run: listTeams,
+  }),
+  route({
+    method: "patch",
+    path: "/teams/:id",
+    summary: "Change a team's name or colour",
+    permission: "leagues.manage",
+    input: teamChangeSchema,
+    reply: teamSchema,
+    run: changeTeam,
+  }),
+  route({
+    method: "post",
+    path: "/leagues/:leagueId/adjustments",
+    summary: "Deduct points from a team, or award them",
+    permission: "leagues.manage",
+    input: newAdjustmentSchema,
+    reply: adjustmentSchema,
+    run: addAdjustment,
+  }),
+  route({
+    method: "delete",
+    path: "/adjustments/:id",
+    summary: "Take back a deduction or an award",
+    permission: "leagues.manage",
+    input: byIdSchema,
+    reply: byIdSchema,
+    run: removeAdjustment,
+  }),
+  route({
+    method: "get",
+    path: "/leagues/:leagueId/matches",
+    summary: "List a league's matches in order of kick-off",
+    permission: "leagues.manage",
+    input: additionSchema.pick({ leagueId: true }),
+    reply: listOf(matchSchema),
+    run: (actor, { leagueId }) => listMatches(actor, { id: leagueId }),
+  }),
+  route({
+    method: "post",
+    path: "/leagues/:leagueId/matches",
+    summary: "Add a fixture or a result. A new team name joins the league",
+    permission: "leagues.manage",
+    input: newMatchSchema,
+    reply: matchSchema,
+    run: addMatch,
+  }),
+  route({
+    method: "patch",
+    path: "/matches/:id",
+    summary: "Move, postpone, start, score, finish or forfeit a match",
+    permission: "leagues.manage",
+    input: matchChangeSchema,
+    reply: matchSchema,
+    run: changeMatch,
+  }),
+  route({
+    method: "delete",
+    path: "/matches/:id",
+    summary: "Delete a match",
+    permission: "leagues.manage",
+    input: byIdSchema,
+    reply: matchSchema,
+    run: removeMatch,
+  }),
+  route({
+    method: "post",
+    path: "/matches/:matchId/goals",
+    summary: "Add a goal to a live match",
+    permission: "matches.score",
+    input: newGoalSchema,
+    reply: matchSchema,
+    run: scoreGoal,
+  }),
+  route({
+    method: "delete",
+    path: "/goals/:id",
+    summary: "Undo a goal",
+    permission: "matches.score",
+    input: byIdSchema,
+    reply: matchSchema,
+    run: undoGoal,
+  }),
+];
