@@ -11,6 +11,7 @@ import { type Api, createApi } from "./api";
 import { serveAuth } from "./auth-routes";
 import { describeApis } from "./openapi";
 import { serveRoutes } from "./serve-routes";
+import { serveUpdates } from "./update-routes";
 
 /** Everything that is served over HTTP, other than the dashboard's pages. */
 export function createProductApi({ appUrl, trustedProxies }: Settings): Api {
@@ -19,6 +20,7 @@ export function createProductApi({ appUrl, trustedProxies }: Settings): Api {
   serveRoutes(api, deviceApi);
   serveRoutes(api, venueApi);
   serveAuth(api);
+  serveUpdates(api);
 
   let openApiDocument: object | undefined;
   api.get("/api/openapi.json", (context) => {
