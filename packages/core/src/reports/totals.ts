@@ -1,0 +1,3 @@
+export function totalOf<Key extends string>(rows: Record<NoInfer<Key>, number>[], key: Key): number {
+  return rows.reduce((sum, row) => sum + row[key], 0);
+}
