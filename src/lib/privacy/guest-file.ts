@@ -37,10 +37,9 @@ export async function readGuestFile(actor: Actor, { id }: ById): Promise<GuestFi
       FROM "CheckIn" c LEFT JOIN "Screen" s ON s.id = c."deviceId"
       WHERE c."guestId" = ${id} ORDER BY c."createdAt"`),
     rows<GuestFile["orders"][number]>(sql`
-      SELECT o.number, p.name AS product, o.people, o."totalMinor", ${venue.currency}::text AS currency, o.status,
-             o."createdAt", o."settledAt"
-      FROM "CounterOrder" o JOIN "Product" p ON p.id = o."productId"
-      WHERE o."guestId" = ${id} ORDER BY o."createdAt"`),
+      SELECT number, "productName" AS product, people, "totalMinor", ${venue.currency}::text AS currency, status,
+             "createdAt", "settledAt"
+      FROM "CounterOrder" WHERE "guestId" = ${id} ORDER BY "createdAt"`),
     findMentions({ rows }, venue.id, guest),
   ]);
   return {

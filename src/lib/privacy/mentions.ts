@@ -13,10 +13,9 @@ type Person = Pick<Guest, "id" | "name" | "email" | "phone">;
 /** The lines that are linked to the guest, and the unlinked ones that give their email or phone under any name. */
 export function findMentions(from: Pick<SqlTransaction, "rows">, venueId: string, guest: Person): Promise<Mention[]> {
   return from.rows<Mention>(sql`
-    SELECT f.*, o.status, o."createdAt", p.name AS product
+    SELECT f.*, o.status, o."createdAt", o."productName" AS product
     FROM "OrderFriend" f
     JOIN "CounterOrder" o ON o.id = f."orderId"
-    JOIN "Product" p ON p.id = o."productId"
     WHERE o."venueId" = ${venueId}
       AND (f."guestId" = ${guest.id} OR (f."guestId" IS NULL AND f.contact IN (${guest.email}, ${guest.phone})))
     ORDER BY o."createdAt", f.position`);

@@ -35,7 +35,7 @@ export default async function GuestPage(page: PageInput): Promise<ReactNode> {
       <div className="grid items-start gap-x5 xl:grid-cols-[minmax(0,1fr)_23rem]">
         <div className="grid min-w-0 gap-x5">
           <EntitlementsPanel entitlements={guest.entitlements} region={staff.venue} />
-          <VisitsPanel staff={staff} guest={guest} cursor={cursor} />
+          <VisitsPanel staff={staff} guestId={id} cursor={cursor} />
         </div>
         <div className="grid min-w-0 gap-x5">
           <DetailsPanel guest={guest} venue={staff.venue} />

@@ -7,12 +7,20 @@ import { useRouter } from "next/navigation";
 import type { ReactNode } from "react";
 import { eraseGuestAction, mergeGuestsAction, readGuestFileAction } from "@/actions/privacy";
 import { ActionButton } from "@/components/ui/action-button";
+import { saveFile } from "@/components/ui/save-file";
 import type { GuestFile } from "@/lib/privacy/guest-file";
 
 function save(file: GuestFile): void {
-  const href = URL.createObjectURL(new Blob([JSON.stringify(file, null, 2)], { type: "application/json" }));
-  Object.assign(document.createElement("a"), { href, download: `${file.guest.name}.json` }).click();
-  URL.revokeObjectURL(href);
+  saveFile(new File([JSON.stringify(file, null, 2)], `${file.guest.name}.json`, { type: "application/json" }));
+}
+
+/** Moves on from a record that has gone. The refresh stops Back from showing it out of the browser's memory. */
+function useMoveOn(): (href: string) => void {
+  const router = useRouter();
+  return (href) => {
+    router.replace(href);
+    router.refresh();
+  };
 }
 
 export function ExportButton({ id }: ById): ReactNode {
@@ -24,13 +32,13 @@ export function ExportButton({ id }: ById): ReactNode {
 }
 
 export function EraseButton({ id, name }: ById & { name: string }): ReactNode {
-  const router = useRouter();
+  const moveOn = useMoveOn();
   return (
     <ActionButton
       action={eraseGuestAction}
       input={{ id }}
       done="Guest erased"
-      onDone={() => router.replace("/dashboard/guests")}
+      onDone={() => moveOn("/dashboard/guests")}
       confirm={{
         title: `Erase ${name}?`,
         description:
@@ -45,14 +53,14 @@ export function EraseButton({ id, name }: ById & { name: string }): ReactNode {
 }
 
 export function MergeButton(merge: GuestMerge): ReactNode {
-  const router = useRouter();
+  const moveOn = useMoveOn();
   return (
     <ActionButton
       look="brand"
       action={mergeGuestsAction}
       input={merge}
       done="Records merged"
-      onDone={({ id }) => router.replace(`/dashboard/guests/${id}`)}
+      onDone={({ id }) => moveOn(`/dashboard/guests/${id}`)}
       confirm={{
         title: "Are these the same person?",
         description: "Families often share an email or phone. Merged records can't be split again.",
