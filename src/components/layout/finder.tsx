@@ -1,14 +1,12 @@
 "use client";
 
-import type { Guest } from "@houselights/core/guests/schemas";
 import { may, type StaffRole } from "@houselights/core/venues/permissions";
 import { Command } from "cmdk";
-import { Search, User } from "lucide-react";
+import { CircleUser, Search, User } from "lucide-react";
 import { useRouter } from "next/navigation";
 import { Dialog } from "radix-ui";
-import { type ReactNode, useEffect, useState } from "react";
-import { searchGuestsAction } from "@/actions/guests";
-import { callAction } from "@/components/ui/use-action";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useMatchingGuests } from "@/components/ui/use-matching-guests";
 import { destinationsFor } from "./navigation";
 
 const GROUP_STYLES =
@@ -16,31 +14,32 @@ const GROUP_STYLES =
 const ITEM_STYLES =
   "flex h-11 cursor-pointer items-center gap-x3 rounded-r2 px-x2 t4-medium aria-selected:bg-bg-neutral-weak";
 
-function useMatchingGuests(query: string): Guest[] {
-  const [found, setFound] = useState<{ query: string; guests: Guest[] }>();
-  useEffect(() => {
-    if (!query) return undefined;
-    const pause = setTimeout(async () => {
-      const outcome = await callAction(searchGuestsAction, { q: query });
-      setFound({ query, guests: outcome.ok ? outcome.value.items.slice(0, 8) : [] });
-    }, 150);
-    return (): void => clearTimeout(pause);
-  }, [query]);
-  return found?.query === query ? found.guests : [];
-}
+const ACCOUNT_PAGE = { href: "/dashboard/account", label: "Your account", icon: CircleUser };
 
 /** Ctrl-K: jumps to a page or a guest. */
 export default function Finder({ role, onClose }: { role: StaffRole; onClose: () => void }): ReactNode {
   const router = useRouter();
-  const [typed, setTyped] = useState("");
+  const [opener] = useState(() => document.activeElement);
+  const [{ typed, entered }, setEntry] = useState({ typed: "", entered: false });
   const query = typed.trim();
-  const guests = useMatchingGuests(may(role, "guests.manage") ? query : "");
-  const pages = destinationsFor(role).filter(({ label }) => label.toLowerCase().includes(query.toLowerCase()));
+  const findsGuests = may(role, "guests.manage");
+  const prompt = findsGuests ? "Find a page or guest" : "Find a page";
+  const guests = useMatchingGuests(findsGuests ? query : "");
+  const pages = [...destinationsFor(role), ACCOUNT_PAGE].filter(({ label }) =>
+    label.toLowerCase().includes(query.toLowerCase()),
+  );
 
   function open(href: string): void {
     onClose();
     router.push(href);
   }
+
+  // A card scanner presses Enter before the search has answered, so a single match is opened when it comes.
+  const awaitedId = entered && guests?.length === 1 ? guests[0]?.id : undefined;
+  const openAwaited = useEffectEvent(open);
+  useEffect(() => {
+    if (awaitedId) openAwaited(`/dashboard/guests/${awaitedId}`);
+  }, [awaitedId]);
 
   return (
     <Dialog.Root open onOpenChange={onClose}>
@@ -48,23 +47,27 @@ export default function Finder({ role, onClose }: { role: StaffRole; onClose: ()
         <Dialog.Overlay className="fixed inset-0 z-40 bg-bg-overlay px-x4 pt-[12vh]">
           <Dialog.Content
             aria-describedby={undefined}
+            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             className="mx-auto max-w-xl rounded-r4 bg-bg-layer-floating shadow-s3"
           >
             <Dialog.Title className="sr-only">Search</Dialog.Title>
-            <Command label="Find a page or guest" shouldFilter={false}>
+            <Command label={prompt} shouldFilter={false} vimBindings={false}>
               <div className="flex items-center gap-x3 border-b px-x4">
                 <Search className="size-4.5 text-fg-neutral-muted" />
                 <Command.Input
                   value={typed}
-                  onValueChange={setTyped}
+                  onValueChange={(text) => setEntry({ typed: text, entered: false })}
+                  onKeyDown={({ key, nativeEvent }) =>
+                    key === "Enter" && !nativeEvent.isComposing && setEntry({ typed, entered: true })
+                  }
                   maxLength={120}
-                  placeholder="Find a page or guest"
+                  placeholder={prompt}
                   className="h-14 min-w-0 grow t5-regular outline-none"
                 />
               </div>
               <Command.List className="max-h-[55vh] overflow-y-auto p-x2">
                 <Command.Empty className="p-x6 text-center text-fg-neutral-muted">
-                  Nothing found yet. Try a name, email or member number.
+                  {guests ? "Nothing matches that." : "Searching…"}
                 </Command.Empty>
                 {pages.length > 0 && (
                   <Command.Group heading="Pages" className={GROUP_STYLES}>
@@ -75,7 +78,7 @@ export default function Finder({ role, onClose }: { role: StaffRole; onClose: ()
                     ))}
                   </Command.Group>
                 )}
-                {guests.length > 0 && (
+                {guests && guests.length > 0 && (
                   <Command.Group heading="Guests" className={GROUP_STYLES}>
                     {guests.map(({ id, name, email, phone, memberNumber }) => (
                       <Command.Item key={id} value={`/dashboard/guests/${id}`} onSelect={open} className={ITEM_STYLES}>
