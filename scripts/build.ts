@@ -8,7 +8,7 @@ execFileSync(process.execPath, [createRequire(import.meta.url).resolve("next/dis
 });
 
 await build({
-  entryPoints: { server: "src/server/main.ts" },
+  entryPoints: { server: "src/server/main.ts", "import-worker": "src/lib/imports/worker/main.ts" },
   outdir: "dist",
   bundle: true,
   packages: "external",

@@ -1,6 +1,7 @@
 import { PrismaPg } from "@prisma/adapter-pg";
 import { PrismaClient } from "@/generated/prisma/client";
 import { type AuthSettings, createAuth } from "./auth";
+import { locateImportWorker } from "./import-worker";
 import { createLog } from "./log";
 import { openPool } from "./pool";
 import { installRuntime, type Runtime } from "./runtime";
@@ -22,6 +23,7 @@ export function openRuntime(settings: RuntimeSettings, given: Partial<Pick<Runti
     prisma,
     log,
     auth: createAuth(settings, prisma, log),
+    importWorker: locateImportWorker(settings.databaseUrl),
     now: given.now ?? ((): Date => new Date()),
     publish: given.publish ?? ((): void => undefined),
   };

@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import type { PrismaClient } from "@/generated/prisma/client";
 import type { Auth } from "./auth";
 import type { VenueEvent } from "./events";
+import type { ImportWorker } from "./import-worker";
 
 /** What one process holds once. */
 export interface Runtime {
@@ -11,6 +12,7 @@ export interface Runtime {
   prisma: PrismaClient;
   auth: Auth;
   log: Logger;
+  importWorker: ImportWorker;
   now: () => Date;
   publish: (event: VenueEvent) => void;
 }
