@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { Text } from "./text";
+import { Text, type TextProps } from "./text";
 import { radius, space, TOUCH_TARGET, usePalette } from "./theme";
 
 const LOOKS = {
@@ -20,6 +20,7 @@ interface ButtonProps {
   icon?: LucideIcon;
   /** Shows only the icon. The label is still read out. */
   iconOnly?: boolean;
+  textKind?: TextProps["kind"];
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,6 +32,7 @@ export function Button({
   look = "grey",
   icon: Icon,
   iconOnly,
+  textKind = "action",
   disabled,
   busy,
   style,
@@ -55,7 +57,7 @@ export function Button({
     >
       {busy ? <ActivityIndicator aria-hidden color={fg[ink]} /> : Icon && <Icon size={24} color={fg[ink]} />}
       {!iconOnly && (
-        <Text kind="action" ink={ink} centred style={styles.label}>
+        <Text kind={textKind} ink={ink} centred style={styles.label}>
           {label}
         </Text>
       )}

@@ -1,16 +1,18 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { Text } from "./text";
 import { radius, space, usePalette } from "./theme";
 import { useShape } from "./use-shape";
 
-interface SurfaceProps {
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
+/** For a page with one card, whose lines would otherwise run too long. */
+export const NARROW: ViewStyle = { width: "100%", maxWidth: 780, alignSelf: "center" };
+
+/** For a card's buttons that fill their row, two at most to a row. */
+export const GROW: ViewStyle = { flexGrow: 1, flexBasis: "40%" };
 
 /** The ground of a screen. Its content stays clear of the system's bars and of the keyboard. */
-export function Page({ style, children }: SurfaceProps): ReactNode {
+export function Page({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
   const { bg } = usePalette();
   const gutter = useShape().isShort ? space.x4 : space.x6;
   return (
@@ -32,13 +34,31 @@ export function Panes({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+interface CardProps {
+  title?: string;
+  /** Takes the smaller share beside another card. */
+  aside?: boolean;
+  buttons?: ReactNode;
+  children: ReactNode;
+}
+
 /** A card that fills its place. Its content scrolls when it has to, while its buttons stay in reach below. */
-export function Card({ buttons, style, children }: SurfaceProps & { buttons?: ReactNode }): ReactNode {
+export function Card({ title, aside, buttons, children }: CardProps): ReactNode {
   const { bg } = usePalette();
-  const padding = useShape().isShort ? space.x5 : space.x8;
+  const { isPortrait, isShort } = useShape();
+  const padding = isShort ? space.x5 : space.x8;
   return (
-    <View style={[styles.card, { backgroundColor: bg.layerDefault }, style]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { padding }]}>
+    <View style={[styles.card, { backgroundColor: bg.layerDefault }, aside && { flex: isPortrait ? 0.55 : 0.7 }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        persistentScrollbar
+        contentContainerStyle={[styles.content, { padding }]}
+      >
+        {title !== undefined && (
+          <Text role="heading" kind={isShort ? "heading" : "title"}>
+            {title}
+          </Text>
+        )}
         {children}
       </ScrollView>
       {buttons && (
@@ -48,15 +68,28 @@ export function Card({ buttons, style, children }: SurfaceProps & { buttons?: Re
   );
 }
 
-/** For a page with one card, whose lines would otherwise run too long. */
-export const NARROW: ViewStyle = { width: "100%", maxWidth: 780, alignSelf: "center" };
+/** A grey inset for the figure that a card is about. */
+export function Well({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.well, { backgroundColor: usePalette().bg.layerFill }]}>{children}</View>;
+}
 
-/** For a button that takes a share of its row. */
-export const GROW: ViewStyle = { flexGrow: 1, flexShrink: 1 };
+/** Two fields side by side, where there is room. */
+export function Pair({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.pair}>
+      {Children.map(children, (child) => (
+        <View style={styles.half}>{child}</View>
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { flex: 1, borderRadius: radius.r4, overflow: "hidden" },
   content: { flexGrow: 1, gap: space.x5 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.x3, paddingTop: space.x2 },
+  well: { alignSelf: "stretch", marginTop: space.x2, padding: space.x3, borderRadius: radius.r4 },
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: space.x5 },
+  half: { flexGrow: 1, flexBasis: 280 },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MaskInput, { type MaskInputProps } from "react-native-mask-input";
 import { ActivityContext } from "./activity-sensor";
+import { Problem } from "./problem";
 import { MAX_TEXT_SCALE, Text } from "./text";
 import { FONTS, radius, space, TOUCH_TARGET, usePalette } from "./theme";
 
@@ -70,11 +71,7 @@ export function TextBox({
         />
         {button}
       </View>
-      {problem !== undefined && (
-        <Text role="alert" aria-live="polite" kind="label" ink="critical">
-          {problem}
-        </Text>
-      )}
+      <Problem message={problem} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { Product } from "@houselights/core/sales/product-schemas";
 import { useStore } from "zustand";
 import { oncePerTablet, useTablet } from "~/lib/tablet";
 import type { VisitState } from "./visit/stage";
@@ -11,4 +12,8 @@ export function useVisit(): Visit {
 
 export function useVisitState<Part>(select: (state: VisitState) => Part): Part {
   return useStore(useVisit().store, select);
+}
+
+export function useProducts(): Product[] {
+  return useStore(useVisit().catalogue.store, ({ products }) => products);
 }

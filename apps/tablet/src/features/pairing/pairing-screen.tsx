@@ -53,10 +53,7 @@ export function PairingScreen(): ReactNode {
       <ProductBanner />
       <Panes>
         {hasCamera && <ScannerCard title="Scan the code" camera={camera} onScan={entry.submit} />}
-        <Card>
-          <Text role="heading" kind="title">
-            Pair this screen
-          </Text>
+        <Card title="Pair this screen">
           <CodeBox entry={entry} />
           <Text ink="neutralMuted">
             To get a code, open your Houselights dashboard, go to Screens and choose “Pair a screen”.

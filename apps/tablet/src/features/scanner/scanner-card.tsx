@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Card } from "~/design/surfaces";
-import { Text } from "~/design/text";
 import { dark, radius } from "~/design/theme";
 import { createShowingFilter } from "./showings";
 import type { CameraAccess } from "./use-camera-access";
@@ -28,10 +27,7 @@ export function ScannerCard({ title, camera, onScan }: ScannerCardProps): ReactN
   });
 
   return (
-    <Card style={styles.card}>
-      <Text role="heading" kind="title">
-        {title}
-      </Text>
+    <Card title={title} aside>
       <View aria-hidden style={styles.viewfinder}>
         {camera.state === "ready" && (
           <CameraView
@@ -51,7 +47,6 @@ export function ScannerCard({ title, camera, onScan }: ScannerCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 0.7 },
   viewfinder: {
     flex: 1,
     minHeight: 120,

@@ -1,9 +1,11 @@
 import { emailSchema, memberNumberSchema, phoneSchema } from "@houselights/core/guests/schemas";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "~/design/button";
+import { OptionRow } from "~/design/option-row";
 import { Card } from "~/design/surfaces";
 import { Tabs } from "~/design/tabs";
-import { Text } from "~/design/text";
 import { TextBox } from "~/design/text-box";
 import { useConfig, useIsOffline } from "~/lib/tablet";
 import { phoneInput } from "../phone-input";
@@ -65,16 +67,24 @@ function LookupForm(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  const { startRegistering } = useVisit();
   const serial = useVisitState((visit) => visit.serial);
   const busy = useVisitState((visit) => visit.busy);
   const isOffline = useIsOffline();
   if (busy || isOffline) return <Card>{busy ? <OneMoment /> : <SeeDesk />}</Card>;
   return (
-    <Card>
-      <Text role="heading" kind="title">
-        Check in with your details
-      </Text>
+    <Card title="Check in with your details">
       <LookupForm key={serial} />
+      <View style={styles.newHere}>
+        <OptionRow
+          icon={UserPlus}
+          title="New here?"
+          detail="Register, and buy a visit or a pack."
+          onPress={startRegistering}
+        />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ newHere: { marginTop: "auto" } });

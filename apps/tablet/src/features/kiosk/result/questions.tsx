@@ -4,10 +4,7 @@ import IdCard from "lucide-react-native/icons/id-card";
 import Ticket from "lucide-react-native/icons/ticket";
 import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { OptionRow } from "~/design/option-row";
-import { Text } from "~/design/text";
-import { space } from "~/design/theme";
+import { OptionRow, Rows } from "~/design/option-row";
 import { useConfig } from "~/lib/tablet";
 import { useVisit, useVisitState } from "../use-visit";
 import type { StepNamed } from "../visit/steps";
@@ -17,11 +14,8 @@ const ENTITLEMENT_ICONS = { booking: CalendarCheck, membership: IdCard, pass: Ti
 
 function Question({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <ResultCard leaveLabel="Start again">
-      <Text role="heading" kind="title">
-        {title}
-      </Text>
-      <View style={{ gap: space.x3 }}>{children}</View>
+    <ResultCard title={title} leaveLabel="Start again">
+      <Rows>{children}</Rows>
     </ResultCard>
   );
 }

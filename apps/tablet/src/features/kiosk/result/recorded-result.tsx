@@ -1,35 +1,22 @@
 import { isAdmitted } from "@houselights/core/checkins/decision";
-import type { Entitlement } from "@houselights/core/guests/entitlement-schemas";
 import { describeRemainder } from "@houselights/core/guests/entitlement-standing";
 import Check from "lucide-react-native/icons/check";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Ticket from "lucide-react-native/icons/ticket";
 import Users from "lucide-react-native/icons/users";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { OptionRow } from "~/design/option-row";
+import { Button } from "~/design/button";
 import { Statement } from "~/design/statement";
+import { GROW, Well } from "~/design/surfaces";
 import { Text } from "~/design/text";
-import { light, radius, space } from "~/design/theme";
 import { useConfig } from "~/lib/tablet";
-import { useVisit, useVisitState } from "../use-visit";
+import { useProducts, useVisit, useVisitState } from "../use-visit";
 import type { StepNamed } from "../visit/steps";
 import { ResultCard } from "./result-card";
 
-function Remainder({ entitlement }: { entitlement: Entitlement }): ReactNode {
-  const { region } = useConfig();
-  return (
-    <View style={styles.remainder}>
-      <Text kind="action" centred>
-        {entitlement.label}
-      </Text>
-      <Text ink="neutralMuted" centred>
-        {describeRemainder(entitlement, region)}
-      </Text>
-    </View>
-  );
-}
-
 function Outcome({ guest, record: { checkIn, entitlement } }: StepNamed<"recorded">): ReactNode {
+  const { region } = useConfig();
   if (checkIn.status === "pending_staff") {
     return (
       <Statement
@@ -40,28 +27,65 @@ function Outcome({ guest, record: { checkIn, entitlement } }: StepNamed<"recorde
       />
     );
   }
-  if (!isAdmitted(checkIn))
+  if (!isAdmitted(checkIn)) {
     return <Statement icon={X} tint="critical" title="Not admitted" detail="Please see the front desk." />;
+  }
   return (
     <Statement icon={Check} tint="positive" title="Checked in" detail={`Welcome, ${guest.displayName}`}>
-      {entitlement && <Remainder entitlement={entitlement} />}
+      {entitlement && (
+        <Well>
+          <Text kind="action" centred>
+            {entitlement.label}
+          </Text>
+          <Text ink="neutralMuted" centred>
+            {describeRemainder(entitlement, region)}
+          </Text>
+        </Well>
+      )}
     </Statement>
   );
 }
 
 export function RecordedResult(step: StepNamed<"recorded">): ReactNode {
   const visit = useVisit();
-  const family = useVisitState((state) => state.family);
-  return (
-    <ResultCard leaveLabel={step.record.checkIn.status === "pending_staff" ? "Next guest" : "Done"}>
-      <Outcome {...step} />
-      {family.length > 0 && (
-        <OptionRow icon={Users} title="Check in someone else with you" onPress={visit.offerFamily} />
+  const hasFamily = useVisitState(({ family }) => family.length > 0);
+  const busy = useVisitState((state) => state.busy);
+  const canBuy = useProducts().length > 0;
+  const offers = (
+    <>
+      {step.record.needsTerms && (
+        <Button
+          icon={ScrollText}
+          label="Read our terms"
+          disabled={busy}
+          onPress={() => visit.readTerms(step)}
+          style={GROW}
+        />
       )}
+      {canBuy && (
+        <Button
+          icon={Ticket}
+          label="Buy a visit"
+          busy={busy}
+          onPress={() => visit.startBuying({ guest: step.guest, from: step })}
+          style={GROW}
+        />
+      )}
+      {hasFamily && (
+        <Button
+          look="brand"
+          icon={Users}
+          label="Check in family"
+          disabled={busy}
+          onPress={visit.offerFamily}
+          style={GROW}
+        />
+      )}
+    </>
+  );
+  return (
+    <ResultCard leaveLabel={step.record.checkIn.status === "pending_staff" ? "Next guest" : "Done"} offers={offers}>
+      <Outcome {...step} />
     </ResultCard>
   );
 }
-
-const styles = StyleSheet.create({
-  remainder: { alignSelf: "stretch", padding: space.x3, borderRadius: radius.r4, backgroundColor: light.bg.layerFill },
-});

@@ -1,9 +1,10 @@
 import { isAdmitted, REFERRAL_LIFETIME } from "@houselights/core/checkins/decision";
-import type { CheckIn, CheckInReply, RecordedCheckIn } from "@houselights/core/checkins/schemas";
+import type { CheckIn, CheckInReply, DecidedCheckIn, RecordedCheckIn } from "@houselights/core/checkins/schemas";
 import type { List } from "@houselights/core/common/schemas";
 import type { Lookup, PublicGuest } from "@houselights/core/guests/schemas";
 import type { TabletCore } from "~/lib/device/tablet-core";
 import type { Stage } from "./stage";
+import type { StepNamed } from "./steps";
 
 export interface CheckingIn {
   /** Starts a new guest's visit, whoever was on the screen. */
@@ -12,6 +13,8 @@ export interface CheckingIn {
   offerFamily: () => void;
   /** Shows a decision if it is about the guest on the screen, and says whether it was. */
   hearDecision: (checkIn: CheckIn) => boolean;
+  /** Goes back to a result after one of its offers. */
+  returnTo: (result: StepNamed<"recorded">) => void;
   sendToDesk: () => void;
 }
 
@@ -84,7 +87,20 @@ export function createCheckingIn(stage: Stage, { device, activity, newId, play }
     return true;
   }
 
-  device.link.socket.on("checkin:decided", hearDecision);
+  async function catchUpOnDecision(): Promise<void> {
+    const { step } = stage.store.getState();
+    if (step.name !== "recorded" || step.record.checkIn.status !== "pending_staff") return;
+    const reply = await device.api<DecidedCheckIn>("get", `/checkins/${step.record.checkIn.id}/decision`);
+    if (reply.ok) hearDecision(reply.value.checkIn);
+  }
 
-  return { identify, checkIn, offerFamily, hearDecision, sendToDesk };
+  function returnTo(result: StepNamed<"recorded">): void {
+    stage.show(result);
+    void catchUpOnDecision();
+  }
+
+  device.link.socket.on("checkin:decided", hearDecision);
+  device.link.onSync(catchUpOnDecision);
+
+  return { identify, checkIn, offerFamily, hearDecision, returnTo, sendToDesk };
 }

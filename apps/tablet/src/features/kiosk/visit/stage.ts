@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@houselights/core/common/time";
+import type { RegisteredGuest } from "@houselights/core/guests/registration-schemas";
 import type { PublicGuest } from "@houselights/core/guests/schemas";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Activity } from "~/lib/device/activity";
@@ -12,8 +13,12 @@ export interface VisitState {
   serial: number;
   step: Step;
   busy: boolean;
+  /** Why the form on the screen wasn't sent. */
+  problem?: string;
   /** The others who share the contact that was typed, and haven't been through yet. */
   family: PublicGuest[];
+  /** A guest who has just registered for the first time, whose code stays up to be photographed. */
+  newcomer?: RegisteredGuest;
 }
 
 /** What is on the kiosk and for how long. It sees to it that nothing of one guest reaches the next. */
@@ -37,27 +42,31 @@ export function createStage(activity: Activity): Stage {
 
   function reset(): void {
     clearTimeout(timer);
-    store.setState(({ serial }) => fresh(serial + 1));
+    store.setState(({ serial }) => fresh(serial + 1), true);
+  }
+
+  function isLeaving(): boolean {
+    const { step, busy, newcomer } = store.getState();
+    return isFinal(step) && !busy && !newcomer;
   }
 
   function restartTimer(): void {
     clearTimeout(timer);
-    const { step, busy } = store.getState();
-    if (!paused) timer = setTimeout(reset, isFinal(step) && !busy ? RESULT_TIME : IDLE_TIME);
+    if (!paused) timer = setTimeout(reset, isLeaving() ? RESULT_TIME : IDLE_TIME);
   }
 
   function update(change: Partial<VisitState>): void {
-    store.setState(change);
+    store.setState({ ...change, problem: undefined });
     restartTimer();
   }
 
-  activity.store.subscribe(() => isFinal(store.getState().step) || restartTimer());
+  activity.store.subscribe(() => isLeaving() || restartTimer());
 
   return {
     store,
     reset,
     show: (step) => update({ step }),
-    async ask<Answer>(request: Promise<Answer>): Promise<Answer | undefined> {
+    async ask(request) {
       const { serial } = store.getState();
       update({ busy: true });
       const answer = await request;
@@ -66,7 +75,7 @@ export function createStage(activity: Activity): Stage {
       return answer;
     },
     isPaused: () => paused,
-    setPaused(value): void {
+    setPaused(value) {
       paused = value;
       restartTimer();
     },

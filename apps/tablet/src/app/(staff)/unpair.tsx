@@ -1,0 +1,1 @@
+export { UnpairScreen as default } from "~/features/settings/unpair-screen";
