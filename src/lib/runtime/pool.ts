@@ -6,8 +6,8 @@ export function openPool(connectionString: string, max: number, log: Logger): Po
   const pool = new Pool({
     connectionString,
     max,
-    // Prisma's adapter misreads timestamptz in any other zone.
-    options: "-c TimeZone=UTC",
+    // Prisma's adapter misreads timestamptz in any other zone. Compiling a report's query costs more than it saves.
+    options: "-c TimeZone=UTC -c jit=off",
     connectionTimeoutMillis: 5 * SECOND,
     idleTimeoutMillis: 60 * SECOND,
     keepAlive: true,
