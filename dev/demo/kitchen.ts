@@ -1,6 +1,7 @@
 import { MINUTE } from "@houselights/core/common/time";
 import type { MenuItem } from "@houselights/core/kitchen/menu-schemas";
 import type { TillLine } from "@houselights/core/kitchen/order-schemas";
+import { offeredChoices } from "@houselights/core/kitchen/pricing";
 import { randomUUID } from "node:crypto";
 import { ringUpOrder } from "@/lib/kitchen/ring-up";
 import type { Demo } from "./context";
@@ -45,10 +46,12 @@ const WAITING: { label: string; minutesAgo: number; lines: Line[] }[] = [
 function toTillLine([qty, dish, options = [], note]: Line, menu: MenuItem[]): TillLine {
   const item = menu.find(({ name }) => name === dish);
   if (!item) throw new Error(`${dish} isn't on the demo menu.`);
-  const offered = item.optionGroups.flatMap((group) =>
-    group.options.map(({ name }) => ({ group: group.name, option: name })),
-  );
-  return { menuItemId: item.id, qty, note, choices: offered.filter(({ option }) => options.includes(option)) };
+  return {
+    menuItemId: item.id,
+    qty,
+    note,
+    choices: offeredChoices(item).filter(({ option }) => options.includes(option)),
+  };
 }
 
 export async function seedKitchen(demo: Demo): Promise<void> {

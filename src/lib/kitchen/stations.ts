@@ -1,12 +1,8 @@
 import { fieldRefusal, notFound, Refusal } from "@houselights/core/common/refusal";
 import type { ById, List } from "@houselights/core/common/schemas";
 import { counted } from "@houselights/core/common/wording";
-import {
-  DEFAULT_THRESHOLDS,
-  type NewStation,
-  type Station,
-  type StationChange,
-} from "@houselights/core/kitchen/station-schemas";
+import type { NewStation, Station, StationChange } from "@houselights/core/kitchen/station-schemas";
+import { DEFAULT_THRESHOLDS } from "@houselights/core/kitchen/ticket-state";
 import { randomUUID } from "node:crypto";
 import { db, now } from "@/lib/runtime/runtime";
 import { type Transaction, transaction } from "@/lib/runtime/transaction";

@@ -5,6 +5,10 @@ export function isChosen(choices: Choice[], { group, option }: Choice): boolean 
   return choices.some((choice) => choice.group === group && choice.option === option);
 }
 
+export function offeredChoices({ optionGroups }: MenuItem): Choice[] {
+  return optionGroups.flatMap((group) => group.options.map(({ name }) => ({ group: group.name, option: name })));
+}
+
 /** The first option of each pick-one group. */
 export function usualChoices({ optionGroups }: MenuItem): Choice[] {
   return optionGroups.flatMap(({ name, pick, options: [first] }) =>

@@ -1,9 +1,6 @@
 import { z } from "zod";
 import { byIdSchema, idSchema, requiredText } from "../common/schemas";
 
-export const DEFAULT_THRESHOLDS = { amberAfterSeconds: 300, redAfterSeconds: 600 };
-export type Thresholds = typeof DEFAULT_THRESHOLDS;
-
 export const stationSchema = z
   .object({ id: idSchema, name: z.string(), amberAfterSeconds: z.int(), redAfterSeconds: z.int() })
   .meta({ id: "Station" });

@@ -1,5 +1,4 @@
-import { SECOND } from "../common/time";
-import type { Thresholds } from "./station-schemas";
+import { formatStopwatch, HOUR, SECOND } from "../common/time";
 import type { Ticket, TicketItem } from "./ticket-schemas";
 
 /** A recalled ticket is open again. */
@@ -20,10 +19,19 @@ export function oldestFirst(a: Ticket, b: Ticket): number {
   return Number(a.orderNumber) - Number(b.orderNumber) || (a.id < b.id ? -1 : 1);
 }
 
+/** "6:07", or "14 h" for a ticket that has been forgotten. */
+export function formatWait(ticket: Ticket, now: number): string {
+  const waited = now - Date.parse(ticket.receivedAt);
+  return waited < 2 * HOUR ? formatStopwatch(waited) : `${Math.floor(waited / HOUR)} h`;
+}
+
+export const DEFAULT_THRESHOLDS = { amberAfterSeconds: 300, redAfterSeconds: 600 };
+export type Thresholds = typeof DEFAULT_THRESHOLDS;
+
 export type TicketColour = "green" | "amber" | "red";
 
 /** Goes by the whole seconds that the card shows, so 5:00 and 10:00 are both amber. */
-export function ticketColour(ticket: Ticket, thresholds: Thresholds, now: number): TicketColour {
+export function ticketColour(ticket: Pick<Ticket, "receivedAt">, thresholds: Thresholds, now: number): TicketColour {
   const seconds = Math.floor((now - Date.parse(ticket.receivedAt)) / SECOND);
   if (seconds > thresholds.redAfterSeconds) return "red";
   return seconds >= thresholds.amberAfterSeconds ? "amber" : "green";
