@@ -1,1 +1,1 @@
-export { WaitingScreen as default } from "~/features/pairing/waiting-screen";
+export { BoardScreen as default } from "~/features/kitchen/board/board-screen";

@@ -1,0 +1,41 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "~/design/text";
+import { dark, radius, space } from "~/design/theme";
+import { useIsOffline } from "~/lib/tablet";
+import { useBoard } from "../use-kitchen";
+
+/** It sits below the cards, so that none moves from under a finger when the network comes and goes. */
+export function OfflineBanner(): ReactNode {
+  const isOffline = useIsOffline();
+  const isStalled = useBoard((board) => board.isStalled);
+  const queuedTaps = useBoard((board) => board.queuedTaps);
+  if (!isOffline && !isStalled) return null;
+  return (
+    <View role="alert" style={styles.banner}>
+      <WifiOff size={28} color={dark.fg.warningContrast} />
+      <Text kind="heading" ink="warningContrast" tabular>
+        Offline · {queuedTaps} queued
+      </Text>
+      <Text kind="label" ink="warningContrast" style={styles.advice}>
+        Keep bumping. Ask the till about new orders.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.x3,
+    paddingHorizontal: space.x4,
+    paddingVertical: space.x2,
+    borderRadius: radius.r3_5,
+    borderWidth: 2,
+    borderColor: dark.stroke.warningSolid,
+    backgroundColor: dark.bg.warningWeak,
+  },
+  advice: { flex: 1, textAlign: "right" },
+});
