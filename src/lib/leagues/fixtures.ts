@@ -54,8 +54,9 @@ export type Clashes = Map<string, ReturnType<typeof clashBetween>>;
 
 /** For each of these matches, given in order of kick-off: whether another one needs its pitch or a team. */
 export async function findClashes({ venue }: Actor, matches: Match[]): Promise<Clashes> {
-  const booked = matches[0] ? await rows<Fixture & ById>(bookedFrom(venue, matches[0].startAt)) : [];
-  const wanted = new Set(matches.filter(({ status }) => status === "scheduled").map(({ id }) => id));
+  const toPlay = matches.filter(({ status }) => status === "scheduled");
+  const booked = toPlay[0] ? await rows<Fixture & ById>(bookedFrom(venue, toPlay[0].startAt)) : [];
+  const wanted = new Set(toPlay.map(({ id }) => id));
   const clashes: Clashes = new Map();
   for (const fixture of booked.filter(({ id }) => wanted.has(id))) {
     const rival = booked.find((other) => other !== fixture && clashBetween(fixture, other));
