@@ -1,1 +1,1 @@
-export { WaitingScreen as default } from "~/features/pairing/waiting-screen";
+export { ScoreboardScreen as default } from "~/features/scoreboard/scoreboard-screen";
