@@ -11,6 +11,7 @@ export async function pruneExpired(): Promise<void> {
   await db().session.deleteMany(expired);
   await db().verification.deleteMany(expired);
   await db().invitation.deleteMany(expired);
+  await db().resetLink.deleteMany(expired);
   await db().registration.deleteMany({ where: { createdAt: beforeYesterday } });
   await expireErrorReports();
   await rows(sql`DELETE FROM rate_limits WHERE expire < ${beforeYesterday.lt.getTime()}`);
