@@ -5,27 +5,36 @@ import type { ReactNode } from "react";
 import barcodeReader from "zxing-wasm/reader/zxing_reader.wasm";
 import type { Platform } from "~/lib/platform";
 import { Root } from "~/root";
-import { browserUpdater } from "./browser-updater";
+import { createBrowserUpdater } from "./browser-updater";
 
 // Left alone, the barcode reader would fetch itself from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => barcodeReader } });
 
-/** `?server=` points this tablet at another server, such as the fake one, until it is told otherwise. */
-function chooseServer(): string {
-  const asked = new URLSearchParams(window.location.search).get("server");
-  if (asked) localStorage.setItem("dev.server", asked);
-  return localStorage.getItem("dev.server") ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000";
+/** A setting from the page's query, which holds for this tablet until it is told otherwise. */
+function rememberedSetting(name: string): string | null {
+  const asked = new URLSearchParams(window.location.search).get(name);
+  if (asked) localStorage.setItem(`dev.${name}`, asked);
+  return localStorage.getItem(`dev.${name}`);
 }
 
+// `?server=` points at another server, such as the fake one. `?runtime=` asks for that version's updates.
+const serverUrl = rememberedSetting("server") ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:3000";
+
 const platform: Platform = {
-  serverUrl: chooseServer(),
+  serverUrl,
   // A browser has no keychain.
   secrets: {
     getItem: async (key) => localStorage.getItem(`secret.${key}`),
     setItem: async (key, value) => localStorage.setItem(`secret.${key}`, value),
     removeItem: async (key) => localStorage.removeItem(`secret.${key}`),
   },
-  updater: browserUpdater,
+  updater: createBrowserUpdater(serverUrl, rememberedSetting("runtime")),
+  onUncaughtError(listener) {
+    // The browser's own warnings come the same way, with no error attached.
+    const hear = ({ error }: ErrorEvent): void => error && listener(error);
+    window.addEventListener("error", hear);
+    return (): void => window.removeEventListener("error", hear);
+  },
 };
 
 registerRootComponent((): ReactNode => <Root platform={platform} />);

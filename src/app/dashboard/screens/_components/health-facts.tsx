@@ -21,7 +21,7 @@ function Tagged({ tag, children }: { tag: ReactNode; children: ReactNode }): Rea
   return (
     <span className="flex flex-wrap items-center gap-x2">
       <span className="min-w-0">{children}</span>
-      {tag && <span className="-my-x1 flex">{tag}</span>}
+      {tag && <span className="-my-1 flex">{tag}</span>}
     </span>
   );
 }

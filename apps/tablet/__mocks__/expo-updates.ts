@@ -1,0 +1,3 @@
+// A build with no signing certificate.
+export const isEnabled = false;
+export const isEmbeddedLaunch = true;
