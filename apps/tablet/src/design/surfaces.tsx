@@ -1,9 +1,9 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactNode, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { Text } from "./text";
 import { radius, space, usePalette } from "./theme";
-import { useShape } from "./use-shape";
+import { RoomContext, useShape } from "./use-shape";
 
 /** For a page with one card, whose lines would otherwise run too long. */
 export const NARROW: ViewStyle = { width: "100%", maxWidth: 780, alignSelf: "center" };
@@ -14,11 +14,17 @@ export const GROW: ViewStyle = { flexGrow: 1, flexBasis: "40%" };
 /** The ground of a screen. Its content stays clear of the system's bars and of the keyboard. */
 export function Page({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
   const { bg } = usePalette();
+  const [room, setRoom] = useState(Infinity);
   const gutter = useShape().isShort ? space.x4 : space.x6;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: bg.layerBasement }]}>
       <SafeAreaView style={styles.fill}>
-        <View style={[styles.fill, { padding: gutter, gap: gutter }, style]}>{children}</View>
+        <View
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height || Infinity)}
+          style={[styles.fill, { padding: gutter, gap: gutter }, style]}
+        >
+          <RoomContext value={room}>{children}</RoomContext>
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -42,17 +48,17 @@ interface CardProps {
   children: ReactNode;
 }
 
-/** A card that fills its place. Its content scrolls when it has to, while its buttons stay in reach below. */
+/** A card that fills its place. Its content scrolls above its buttons, or with them when the keyboard leaves no room. */
 export function Card({ title, aside, buttons, children }: CardProps): ReactNode {
   const { bg } = usePalette();
-  const { isPortrait, isShort } = useShape();
-  const padding = isShort ? space.x5 : space.x8;
+  const { isPortrait, isShort, isCramped } = useShape();
+  const [padding, gap] = isShort ? [space.x5, space.x3] : [space.x8, space.x5];
   return (
     <View style={[styles.card, { backgroundColor: bg.layerDefault }, aside && { flex: isPortrait ? 0.55 : 0.7 }]}>
       <ScrollView
         keyboardShouldPersistTaps="always"
         persistentScrollbar
-        contentContainerStyle={[styles.content, { padding }]}
+        contentContainerStyle={{ flexGrow: 1, padding, gap }}
       >
         {title !== undefined && (
           <Text role="heading" kind={isShort ? "heading" : "title"}>
@@ -60,8 +66,9 @@ export function Card({ title, aside, buttons, children }: CardProps): ReactNode 
           </Text>
         )}
         {children}
+        {buttons && isCramped && <View style={styles.buttons}>{buttons}</View>}
       </ScrollView>
-      {buttons && (
+      {buttons && !isCramped && (
         <View style={[styles.buttons, { paddingHorizontal: padding, paddingBottom: padding }]}>{buttons}</View>
       )}
     </View>
@@ -87,7 +94,6 @@ export function Pair({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { flex: 1, borderRadius: radius.r4, overflow: "hidden" },
-  content: { flexGrow: 1, gap: space.x5 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.x3, paddingTop: space.x2 },
   well: { alignSelf: "stretch", marginTop: space.x2, padding: space.x3, borderRadius: radius.r4 },
   pair: { flexDirection: "row", flexWrap: "wrap", gap: space.x5 },

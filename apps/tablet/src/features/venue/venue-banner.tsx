@@ -26,7 +26,8 @@ export function VenueLogo({ height }: { height: number }): ReactNode {
 }
 
 function Banner({ name, logo }: { name: string; logo: (height: number) => ReactNode }): ReactNode {
-  const { isShort } = useShape();
+  const { isShort, isCramped } = useShape();
+  if (isCramped) return null;
   return (
     <View style={styles.banner}>
       {logo(isShort ? 40 : 56)}
