@@ -2,7 +2,8 @@ const wordsOf = (name: string): string[] => name.normalize("NFC").trim().split(/
 
 /** "Siobhán O.": all of a name that a public screen may show. */
 export function displayNameOf(name: string): string {
-  const [first = "", ...rest] = wordsOf(name);
+  // "Bell, Arthur" puts the surname first.
+  const [first = "", ...rest] = wordsOf(name.replace(/^\s*([^\s,]+),(.+)/, "$2 $1"));
   const [initial] = rest.at(-1) ?? "";
   return initial ? `${first} ${initial.toUpperCase()}.` : first;
 }

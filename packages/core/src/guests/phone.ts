@@ -6,18 +6,22 @@ export function isPhone(typed: string): boolean {
   return /^\(?\+?[\d\s()./-]+$/.test(typed) && /^\d{7,15}$/.test(digitsOf(typed));
 }
 
+/** Drops the 0 of "+44 (0)7700…", and goes on until nothing changes, so that a stored number reads back as itself. */
+function withoutTrunkPrefix(international: string): string {
+  const read = parsePhoneNumberFromString(international)?.number;
+  return read && read !== international && isPhone(read) ? withoutTrunkPrefix(read) : international;
+}
+
 /**
  * The international numbers ("+447700900123") that typed digits could mean, likeliest first:
  * as dialled from the venue's country, then as an international number without its plus.
  */
 export function phoneReadings(typed: string, country: string): [string, ...string[]] {
   const digits = digitsOf(typed);
-  const verbatim = `+${digits}`;
-  const hasPlus = typed.includes("+");
-  const dialled = parsePhoneNumberFromString(hasPlus ? verbatim : digits, country as CountryCode);
-
-  if (!dialled || !isPhone(dialled.number)) return [verbatim];
-  return hasPlus || dialled.number === verbatim ? [dialled.number] : [dialled.number, verbatim];
+  const international = withoutTrunkPrefix(`+${digits}`);
+  const dialled = typed.includes("+") ? undefined : parsePhoneNumberFromString(digits, country as CountryCode)?.number;
+  const national = dialled && isPhone(dialled) ? withoutTrunkPrefix(dialled) : international;
+  return national === international ? [international] : [national, international];
 }
 
 /** The form in which a number is stored, shown and exported. */
