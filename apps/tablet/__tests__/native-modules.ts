@@ -20,7 +20,10 @@ jest.mock("expo-linking", () => ({
   createURL: (path) => `houselights://${path}`,
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
-jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
+jest.mock("expo-network", () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {

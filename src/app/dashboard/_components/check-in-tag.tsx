@@ -1,14 +1,10 @@
 import type { CheckIn } from "@houselights/core/checkins/schemas";
+import { CHECK_IN_STATUS_NAMES } from "@houselights/core/checkins/status-names";
 import type { ReactNode } from "react";
-import { Tag, type Tint } from "@/components/ui/tag";
+import { Tag } from "@/components/ui/tag";
 
-const STATUSES: Record<CheckIn["status"], { tint: Tint; name: string }> = {
-  done: { tint: "positive", name: "Checked in" },
-  approved: { tint: "positive", name: "Approved" },
-  pending_staff: { tint: "warning", name: "Waiting" },
-  rejected: { tint: "neutral", name: "Not admitted" },
-};
+const TINTS = { done: "positive", approved: "positive", pending_staff: "warning", rejected: "neutral" } as const;
 
 export function CheckInTag({ status }: Pick<CheckIn, "status">): ReactNode {
-  return <Tag tint={STATUSES[status].tint}>{STATUSES[status].name}</Tag>;
+  return <Tag tint={TINTS[status]}>{CHECK_IN_STATUS_NAMES[status]}</Tag>;
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { RowLink } from "@/components/ui/link";
-import { Tag } from "@/components/ui/tag";
 
 interface GuestLinkProps {
   id: string;
@@ -14,7 +13,7 @@ export function GuestLink({ id, name, needsTerms }: GuestLinkProps): ReactNode {
   return (
     <span className="inline-flex flex-wrap items-center gap-x-x2 gap-y-x1">
       <RowLink href={`/dashboard/guests/${id}`}>{name}</RowLink>
-      {needsTerms && <Tag>Terms not accepted</Tag>}
+      {needsTerms && <span className="t2-medium text-fg-warning">Terms not accepted</span>}
     </span>
   );
 }

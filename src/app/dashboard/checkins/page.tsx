@@ -1,4 +1,5 @@
 import { checkInLogQuerySchema } from "@houselights/core/checkins/schemas";
+import { CHECK_IN_STATUS_NAMES } from "@houselights/core/checkins/status-names";
 import { formatDateTime } from "@houselights/core/venues/formats";
 import { History } from "lucide-react";
 import type { Metadata } from "next";
@@ -16,8 +17,6 @@ import { CHECK_IN_COLUMNS } from "../_components/check-in-columns";
 
 export const metadata: Metadata = { title: "Check-in log" };
 
-const RESULTS = { "": "All", done: "Checked in", approved: "Approved", rejected: "Not admitted" };
-
 export default async function CheckInLogPage(page: PageInput): Promise<ReactNode> {
   const staff = await staffWhoMay("desk.operate");
   const query = await readPageInput(checkInLogQuerySchema, page);
@@ -29,7 +28,7 @@ export default async function CheckInLogPage(page: PageInput): Promise<ReactNode
       <ListToolbar>
         <SearchBox label="Find a guest's check-ins" />
         <DateFilter label="Day" date={query.date} />
-        <PillFilter label="Result" name="status" options={RESULTS} />
+        <PillFilter label="Result" name="status" options={{ "": "All", ...CHECK_IN_STATUS_NAMES }} />
       </ListToolbar>
       <Panel flush>
         <DataTable
