@@ -19,8 +19,8 @@ export function CrashScreen(): ReactNode {
   if (!hasFonts) return null;
   return (
     <SafeAreaProvider>
-      <Page>
-        <Card style={NARROW} buttons={<Button label="Restart now" style={GROW} onPress={updater.restart} />}>
+      <Page style={NARROW}>
+        <Card buttons={<Button label="Restart now" style={GROW} onPress={updater.restart} />}>
           <Statement
             icon={RefreshCw}
             tint="brand"
