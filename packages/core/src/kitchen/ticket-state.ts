@@ -31,7 +31,7 @@ export type Thresholds = typeof DEFAULT_THRESHOLDS;
 export type TicketColour = "green" | "amber" | "red";
 
 /** Goes by the whole seconds that the card shows, so 5:00 and 10:00 are both amber. */
-export function ticketColour(ticket: Pick<Ticket, "receivedAt">, thresholds: Thresholds, now: number): TicketColour {
+export function ticketColour(ticket: Ticket, thresholds: Thresholds, now: number): TicketColour {
   const seconds = Math.floor((now - Date.parse(ticket.receivedAt)) / SECOND);
   if (seconds > thresholds.redAfterSeconds) return "red";
   return seconds >= thresholds.amberAfterSeconds ? "amber" : "green";

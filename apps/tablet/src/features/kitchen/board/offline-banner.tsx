@@ -9,11 +9,10 @@ import { useBoard } from "../use-kitchen";
 /** It sits below the cards, so that none moves from under a finger when the network comes and goes. */
 export function OfflineBanner(): ReactNode {
   const isOffline = useIsOffline();
-  const isStalled = useBoard((board) => board.isStalled);
-  const queuedTaps = useBoard((board) => board.queuedTaps);
+  const { queuedTaps, isSaving, isStalled } = useBoard((board) => board);
   if (!isOffline && !isStalled) return null;
   return (
-    <View role="alert" style={styles.banner}>
+    <View role="alert" aria-busy={isSaving} style={styles.banner}>
       <WifiOff size={28} color={dark.fg.warningContrast} />
       <Text kind="heading" ink="warningContrast" tabular>
         Offline · {queuedTaps} queued

@@ -4,10 +4,10 @@ import { isOpen } from "@houselights/core/kitchen/ticket-state";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { TabletCore } from "~/lib/device/tablet-core";
 import { cardsMoved, soundFor } from "./board-changes";
-import { createTapQueue, type TapStorage } from "./tap-queue";
+import { createTapQueue, type QueueState, type TapStorage } from "./tap-queue";
 import { createTicketFeed, withTap } from "./ticket-feed";
 
-export interface BoardState {
+export interface BoardState extends Omit<QueueState, "taps"> {
   /** False until there is something true to show, even if that is an empty board. */
   isLoaded: boolean;
   /** The cards, oldest first. */
@@ -15,7 +15,6 @@ export interface BoardState {
   bumped: Ticket[];
   openTickets: number;
   queuedTaps: number;
-  isStalled: boolean;
   /** Counts the times that cards have changed places. */
   moves: number;
 }
@@ -40,6 +39,7 @@ export function createKitchen(tablet: TabletCore, storage: TapStorage): Kitchen 
     bumped: [],
     openTickets: 0,
     queuedTaps: 0,
+    isSaving: false,
     isStalled: false,
     moves: 0,
   }));
@@ -54,7 +54,7 @@ export function createKitchen(tablet: TabletCore, storage: TapStorage): Kitchen 
 
   function show(): void {
     const { tickets } = feed.store.getState();
-    const { taps, isStalled } = queue.store.getState();
+    const { taps, ...progress } = queue.store.getState();
     const shown = taps.reduce(withTap, tickets ?? []);
     const open = shown.filter(isOpen);
     store.setState((before) => ({
@@ -63,7 +63,7 @@ export function createKitchen(tablet: TabletCore, storage: TapStorage): Kitchen 
       bumped: shown.filter((ticket) => !isOpen(ticket)),
       openTickets: open.length,
       queuedTaps: taps.length,
-      isStalled,
+      ...progress,
       moves: before.moves + Number(cardsMoved(before.open, open)),
     }));
   }
@@ -77,7 +77,9 @@ export function createKitchen(tablet: TabletCore, storage: TapStorage): Kitchen 
 
   // Shown any sooner, a cached board would flash up tickets whose bumps are still queued.
   void queue.restored.then(() => {
-    queue.store.subscribe(show);
+    queue.store.subscribe(({ taps, ...progress }, before) =>
+      taps === before.taps ? store.setState(progress) : show(),
+    );
     feed.store.subscribe(showNews);
     show();
   });

@@ -19,6 +19,8 @@ export interface TapStorage {
 
 export interface QueueState {
   taps: QueuedTap[];
+  /** A tap is showing that wouldn't yet survive a restart. */
+  isSaving: boolean;
   /** The last try at saving or sending failed, and another is coming. */
   isStalled: boolean;
 }
@@ -38,7 +40,7 @@ export function createTapQueue(
   storage: TapStorage,
   onReceipt: (tap: QueuedTap, receipt: TapReceipt) => Promise<void>,
 ): TapQueue {
-  const store = createStore<QueueState>(() => ({ taps: [], isStalled: false }));
+  const store = createStore<QueueState>(() => ({ taps: [], isSaving: false, isStalled: false }));
   const unsaved = new Set<QueuedTap>();
   const [storageTurn, sendingTurn] = [takingTurns(), takingTurns()];
   let isLoaded = false;
@@ -56,6 +58,7 @@ export function createTapQueue(
         await storage.add(tap);
         unsaved.delete(tap);
       }
+      store.setState({ isSaving: false });
     });
   }
 
@@ -103,7 +106,7 @@ export function createTapQueue(
     restored: persist().catch(stall),
     add(tap): void {
       unsaved.add(tap);
-      store.setState(({ taps }) => ({ taps: [...taps, tap] }));
+      store.setState(({ taps }) => ({ taps: [...taps, tap], isSaving: true }));
       persist().then(flush, stall);
     },
   };
