@@ -62,15 +62,14 @@ async function seedLeague({ owner, clock, dice }: Demo, sketch: LeagueSketch): P
   });
 
   const { start } = tradingDay(tonight, owner.venue.timeZone);
-  const [missed, ...played] = (await listMatches(owner, league)).items.filter(
-    ({ startAt }) => new Date(startAt) < start,
-  );
-  const goalsOf = (team: string): number => dice.between(0, 6 - Math.floor(teams.indexOf(team) / 3));
+  const played = (await listMatches(owner, league)).items.filter(({ startAt }) => new Date(startAt) < start);
+  const goalsOf = (team: string): number => dice.between(0, 7 - Math.floor(teams.indexOf(team) / 2));
   const results = played.map(({ home, away, startAt }, row) => {
     return { row, home, away, startAt: new Date(startAt), score: { home: goalsOf(home), away: goalsOf(away) } };
   });
   await importMatches(owner, leagueId, results);
 
+  const missed = played.find(({ away }) => away === teams.at(-1));
   if (!missed) return;
   await changeMatch(owner, { id: missed.id, forfeitedBy: "away" });
   await addAdjustment(owner, { leagueId, team: missed.away, points: -1, reason: "Failed to field a team" });

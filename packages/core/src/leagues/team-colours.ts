@@ -1,16 +1,16 @@
 const KIT_COLOURS = [
   "#d92d20",
-  "#1570ef",
+  "#175cd3",
   "#fdb022",
-  "#099250",
-  "#7a5af8",
+  "#087f45",
+  "#6938ef",
   "#ef6820",
   "#22ccee",
-  "#dd2590",
+  "#c11574",
   "#85e13a",
   "#e4e7ec",
   "#9f1239",
-  "#0e9384",
+  "#107569",
 ] as const;
 
 /** The kit colour that the fewest of these teams wear. */

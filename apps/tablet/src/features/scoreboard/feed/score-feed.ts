@@ -67,11 +67,7 @@ export function createScoreFeed({ device, cache }: TabletCore): StoreApi<Scores>
     const reply = await device.api<Scoreboard>("get", "/scoreboard");
     const { heard, again } = reading;
     reading = undefined;
-    if (reply.ok) {
-      const listed = byId(reply.value.matches);
-      const held = store.getState().board?.matches.filter(({ id }) => listed.has(id)) ?? [];
-      show({ ...reply.value, matches: merge(reply.value.matches, [...held, ...heard]) });
-    }
+    if (reply.ok) show({ ...reply.value, matches: merge(reply.value.matches, heard) });
     if (again) await refresh();
   }
 

@@ -16,7 +16,9 @@ export function LiveMatches({ onAir, now }: { onAir: MatchOnAir[]; now: number }
   const { unit, width, height, isPortrait } = useCanvas();
   const pages = paginate(onAir, MOST_AT_ONCE);
   const turn = useTurn(pages.length);
-  const rows = paginate(pages[turn.index] ?? [], isPortrait ? 1 : 2);
+  // A finished match would otherwise leave before its page came round.
+  const ending = pages.find((page) => page.some(({ moment }) => moment === "full time"));
+  const rows = paginate(ending ?? pages[turn.index] ?? [], isPortrait ? 1 : 2);
   return (
     <>
       <Masthead title="Live scores" subtitle={useConfig().venueName} turn={turn} now={now} />

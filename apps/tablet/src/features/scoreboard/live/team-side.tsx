@@ -10,6 +10,9 @@ import { useCanvas } from "../stage/use-canvas";
 /** Appended to a team's colour, this lets most of the dark ground through. */
 const WASH_ALPHA = "26";
 
+/** Without this, a black kit would be a hole in the card. */
+const OUTLINE = { borderWidth: 2, borderColor: dark.stroke.neutralMuted };
+
 interface ScoreProps extends Box {
   colour: string;
   score: number;
@@ -57,13 +60,13 @@ export function TeamSide({ name, colour, score, hasJustScored, isBanner, width, 
   const { unit } = useCanvas();
   const plate = isBanner ? { width: width / 2, height } : { width, height: 0.28 * height };
   const field = isBanner ? plate : { width, height: height - plate.height };
-  const nameBox = { width: 0.9 * plate.width, height: 0.92 * plate.height };
+  const nameBox = { width: 0.9 * plate.width, height: 0.86 * plate.height };
   const inPixels = (box: Box): Box => ({ width: box.width * unit, height: box.height * unit });
   return (
     <View style={{ flexDirection: isBanner ? "row" : "column-reverse", backgroundColor: dark.bg.layerDefault }}>
-      <View style={[layout.centre, inPixels(plate), { backgroundColor: colour }]}>
+      <View style={[layout.centre, inPixels(plate), OUTLINE, { backgroundColor: colour }]}>
         <Lettering
-          size={Math.min(9, 0.55 * plate.height)}
+          size={Math.min(7.5, 0.5 * plate.height)}
           within={nameBox}
           centred
           style={{ color: inkOn(colour), width: nameBox.width * unit }}

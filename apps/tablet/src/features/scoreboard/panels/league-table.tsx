@@ -19,8 +19,8 @@ export const rowsThatFit = (height: number): number =>
   Math.floor((height - HEADINGS_HEIGHT - FOOTNOTES_HEIGHT) / SHORTEST_ROW);
 
 /** The size of the text, and the width of each kind of column. */
-const LANDSCAPE = { text: 4.2, rank: 8, shirt: 7, figure: 10.5, points: 12, form: 27 };
-const PORTRAIT = { text: 3, rank: 5.5, shirt: 5, figure: 6.6, points: 8, form: 18 };
+const LANDSCAPE = { text: 4.2, rank: 9, shirt: 7, figure: 10, points: 12, form: 27 };
+const PORTRAIT = { text: 3, rank: 6.5, shirt: 5, figure: 6.4, points: 8, form: 18 };
 
 const FIGURES = Object.entries<(row: TableRow) => string | number>({
   P: ({ played }) => played,

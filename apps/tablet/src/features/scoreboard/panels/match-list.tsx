@@ -13,13 +13,13 @@ import { useCanvas } from "../stage/use-canvas";
 import { Cell, Strip, STRIP_GAP } from "./strip";
 
 const SHORTEST_ROW = 10;
-const TALLEST_ROW = 21;
+const TALLEST_ROW = 26;
 
 export const matchesThatFit = (height: number): number => Math.floor(height / SHORTEST_ROW);
 
 function Team({ match, side, width, height }: Box & { match: Match; side: Side }): ReactNode {
   const { unit, isPortrait } = useCanvas();
-  const size = Math.min(isPortrait ? 4 : 5.6, 0.5 * height);
+  const size = Math.min(isPortrait ? 3.8 : 4.6, 0.5 * height);
   const shirtRoom = 2.2 * size;
   const nameBox = { width: width - shirtRoom - 2, height };
   const hasLost = match.status === "finished" && match[`${side}Score`] < Math.max(match.homeScore, match.awayScore);

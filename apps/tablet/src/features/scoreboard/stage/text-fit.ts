@@ -10,6 +10,9 @@ const LETTER_WIDTHS: [RegExp, number][] = [
 ];
 const WIDEST_LETTER = 1.05;
 
+/** A word, or one character of Chinese or Japanese, which wrap without spaces. */
+const UNBREAKABLE = /[\u2e80-\u9fff]|[^ \u2e80-\u9fff]+/g;
+
 function widthOf(text: string): number {
   const widths = [...text].map((letter) => LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? WIDEST_LETTER);
   return widths.reduce((sum, width) => sum + width, 0);
@@ -35,7 +38,7 @@ export interface Box {
  * `adjustsFontSizeToFit` is not used because it does nothing in a browser.
  */
 export function fitText(text: string, { width, height }: Box, largest: number): { size: number; lines: number } {
-  const words = text.split(" ").map(widthOf);
+  const words = (text.match(UNBREAKABLE) ?? []).map(widthOf);
   const linesAt = (size: number): number => Math.floor(height / (size * LINE_HEIGHT));
   let size = largest;
   while (size > largest / 3 && linesNeeded(words, width / size) > linesAt(size)) size *= 0.95;

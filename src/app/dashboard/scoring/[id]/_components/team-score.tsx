@@ -40,6 +40,7 @@ function GoalButton({ match, side, knownGoalIds }: TeamScoreProps): ReactNode {
         aria-label={`${label} for ${match[side]}`}
         icon={retryId ? <RotateCw /> : <Plus />}
         busy={busy}
+        disabled={match.status !== "live"}
         onClick={score}
       >
         {label}
@@ -63,7 +64,8 @@ export function TeamScore(props: TeamScoreProps): ReactNode {
       <output aria-label={`${match[side]} score`} className="py-x4 text-7xl font-bold tabular-nums">
         {match[`${side}Score`]}
       </output>
-      {match.status === "live" && <GoalButton {...props} />}
+      {/* It is there before kick-off too, or it would appear under the thumb that pressed Start. */}
+      {match.status !== "finished" && <GoalButton {...props} />}
     </div>
   );
 }
