@@ -1,3 +1,4 @@
+import { Refusal } from "@houselights/core/common/refusal";
 import type { ById } from "@houselights/core/common/schemas";
 import type { Guest } from "@houselights/core/guests/schemas";
 import type { Guest as GuestRow } from "@/generated/prisma/client";
@@ -20,7 +21,10 @@ export async function holdGuests<const Ids extends string[]>(
   // pg would read a plain date in this machine's zone.
   const held = await tx.rows<GuestRow & { born: Date | null }>(sql`
     SELECT *, "dateOfBirth"::timestamptz AS born FROM "Guest"
-    WHERE id = ANY(${ids}) ORDER BY array_position(${ids}::uuid[], id)`);
+    WHERE id = ANY(${ids}) ORDER BY array_position(${ids}::uuid[], id) FOR UPDATE SKIP LOCKED`);
+  // An import adds passes without the guest's lock. Only FOR UPDATE notices it, and waiting would hold up the desk.
+  if (held.length < ids.length)
+    throw new Refusal("unavailable", "An import is changing this guest. Try again shortly.");
   return held.map((row) => toGuest({ ...row, dateOfBirth: row.born })) as { [Index in keyof Ids]: Guest };
 }
 

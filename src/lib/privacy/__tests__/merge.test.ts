@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import { lapsedMembership, pack } from "@dev/demo/cast";
 import { test } from "@dev/testing/fixtures";
 import { createTestVenue } from "@dev/testing/venue";
-import { rows, sql } from "@/lib/runtime/sql";
+import { rows, sql, sqlTransaction } from "@/lib/runtime/sql";
 import { readGuestFile } from "../guest-file";
 import { listLookalikes, mergeGuests, TABLES_LINKED_TO_GUESTS } from "../merge";
 import { openShop } from "./shop";
@@ -60,6 +60,19 @@ test("merging both ways at once leaves one guest with every pass", async ({ venu
   ]);
   expect(outcomes.flatMap(({ reason }) => reason?.failure.code ?? [])).toEqual(["not_found"]);
   expect((await venue.api.get("/guests")).body.items).toMatchObject([{ entitlements: { length: 2 } }]);
+});
+
+test("a pass that is still being imported isn't lost", async ({ venue }) => {
+  const [kept, duplicate] = [await venue.addGuest(), await venue.addGuest()];
+  const merge = () => mergeGuests(venue.owner, { id: kept.id, duplicateId: duplicate.id });
+  await sqlTransaction(async (importing) => {
+    await importing.rows(sql`
+      INSERT INTO "Entitlement" (id, "venueId", "guestId", type, label, "validFrom", "validTo", "createdAt")
+      VALUES (${randomUUID()}, ${venue.owner.venue.id}, ${duplicate.id}, 'pass', 'Imported', now(), now(), now())`);
+    await expect(merge()).rejects.toThrow("An import is changing this guest");
+  });
+  await merge();
+  expect((await readGuestFile(venue.owner, kept)).entitlements).toMatchObject([{ label: "Imported" }]);
 });
 
 test("only the venue's own guests are suggested or merged", async ({ server, venue }) => {
