@@ -29,13 +29,25 @@ export function problemWith(range: DateRange): string | undefined {
 }
 
 export interface Period extends TradingDay {
-  days: (TradingDay & { date: string })[];
+  days: TradingDay[];
+}
+
+const STRIDE_DAYS = 14;
+
+/** Reading a time zone is slow, so days are only looked up one by one in a fortnight when the clocks change. */
+function daysIn(from: string, length: number, timeZone: string): TradingDay[] {
+  const nth = (index: number): TradingDay => tradingDay(shiftDate(from, index), timeZone);
+  const opening = nth(0).start.getTime();
+  const isSteady = nth(length).start.getTime() === opening + length * DAY;
+  const turn = (index: number): Date => new Date(opening + index * DAY);
+  return Array.from({ length }, (_, index) => (isSteady ? { start: turn(index), end: turn(index + 1) } : nth(index)));
 }
 
 export function periodOf(range: DateRange, timeZone: string): Period {
-  const dates = Array.from({ length: lengthOf(range) }, (_, index) => shiftDate(range.from, index));
-  const starts = dates.map((date) => ({ date, start: tradingDay(date, timeZone).start }));
-  const { end } = tradingDay(range.to, timeZone);
-  const days = starts.map((day, index) => ({ ...day, end: starts[index + 1]?.start ?? end }));
-  return { start: starts[0]?.start ?? end, end, days };
+  const days: TradingDay[] = [];
+  while (days.length < lengthOf(range)) {
+    const length = Math.min(STRIDE_DAYS, lengthOf(range) - days.length);
+    days.push(...daysIn(shiftDate(range.from, days.length), length, timeZone));
+  }
+  return { start: tradingDay(range.from, timeZone).start, end: tradingDay(range.to, timeZone).end, days };
 }

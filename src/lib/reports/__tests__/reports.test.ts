@@ -5,6 +5,7 @@ import { membership } from "@dev/demo/cast";
 import { test } from "@dev/testing/fixtures";
 import { createTestVenue } from "@dev/testing/venue";
 import { undoCheckIn } from "@/lib/checkins/undo";
+import { sendKitchenOrder } from "@/lib/kitchen/send-order";
 import { openShop } from "@/lib/privacy/__tests__/shop";
 import { cancelOrder } from "@/lib/sales/settle-order";
 import { readAttention } from "../attention";
@@ -105,6 +106,18 @@ test("ticket times leave out open and cancelled tickets, and a red one needs att
   ]);
   expect(await readAttention(venue.owner)).toMatchObject({ lateTickets: 1 });
   expect(await readSetUpProgress(venue.owner)).toEqual({ movedIn: true, paired: true, opened: true });
+});
+
+test("the till's takings are today's orders less their voids", async ({ server, venue }) => {
+  const { body: grill } = await venue.api.post("/stations", { name: "Grill" });
+  const items = [{ stationId: grill.id, name: "Burger", qty: 4, priceMinor: 850 }];
+  const ringUp = () => sendKitchenOrder(venue.owner, { id: randomUUID(), label: "Table 2", items });
+  server.clock.set("2030-06-01T02:50:00Z");
+  await ringUp();
+  server.clock.advance(20 * MINUTE);
+  const { tickets } = await ringUp();
+  await venue.api.patch(`/ticket-items/${tickets[0].items[0].id}`, { voidedQty: 1 });
+  expect((await readToday(venue.owner)).tillMinor).toBe(2550);
 });
 
 test("the checklist stays complete when the only screen is unpaired", async ({ venue }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { tradingDate } from "../../venues/calendar";
+import { shiftDate, tradingDate } from "../../venues/calendar";
 import { clockHour, hoursOf } from "../hours";
 import { daysUpTo, periodOf, problemWith } from "../range";
 
@@ -17,10 +17,10 @@ test.each([
 test.each(["Europe/London", "America/Santiago", "Asia/Kathmandu"])(
   "through the spring in %s, each hour has the trading date and hour of the venue's clocks",
   (timeZone) => {
-    const period = periodOf({ from: "2030-03-28", to: "2030-04-09" }, timeZone);
+    const period = periodOf({ from: "2030-03-01", to: "2030-04-09" }, timeZone);
     const hours = hoursOf(period, timeZone);
     expect(hours).toHaveLength((period.end - period.start) / 3_600_000);
-    expect(hours.map(({ day, hour }) => [period.days[day].date, hour])).toEqual(
+    expect(hours.map(({ day, hour }) => [shiftDate("2030-03-01", day), hour])).toEqual(
       hours.map(({ start }) => [tradingDate(new Date(start), timeZone), clockHour(start, timeZone)]),
     );
   },
