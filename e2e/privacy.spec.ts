@@ -1,12 +1,13 @@
 import { readFile } from "node:fs/promises";
-import { membership, pack } from "@dev/demo/cast";
-import { press } from "./support/accounts";
+import { membership } from "@dev/demo/cast";
+import { fillIn, press } from "./support/accounts";
 import { expect, openPage, test } from "./support/fixtures";
 
 test("two records are merged, exported and erased from the guest's page", async ({ dashboard: page, venue }) => {
   const carded = await venue.addGuest({ memberNumber: "0042", holds: [membership()] });
-  const stray = await venue.addGuest({ name: "MAYA THOMPSON", email: "maya@example.com", holds: [pack(4)] });
-  await openPage(page, `/dashboard/guests/${stray.id}`);
+  await openPage(page, "/dashboard/guests");
+  await press(page, "Add a guest");
+  await fillIn(page.getByRole("dialog"), { Name: "MAYA THOMPSON", Email: "maya@example.com" }, "Add guest");
 
   await page.getByRole("link", { name: "Merge with a duplicate" }).click();
   await page.getByRole("link", { name: "Compare" }).click();
@@ -20,7 +21,7 @@ test("two records are merged, exported and erased from the guest's page", async 
   const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Export their data")]);
   expect(JSON.parse(await readFile(await download.path(), "utf8"))).toMatchObject({
     guest: { name: "Maya Thompson", email: "maya@example.com", memberNumber: "0042" },
-    entitlements: [{}, {}],
+    entitlements: [{ label: "Annual membership" }],
   });
 
   await press(page, "Erase this guest");

@@ -14,7 +14,7 @@ export default async function ResetPage(page: PageInput): Promise<ReactNode> {
   const { token } = await readPageInput(linkTokenSchema, page);
   const holder = await findResetHolder({ token });
   return holder ? (
-    <CentredCard title="Choose a new password" description={`For ${holder.email}. It signs you out everywhere else.`}>
+    <CentredCard title="Choose a new password" description={holder.email}>
       <ResetForm token={token} email={holder.email} />
     </CentredCard>
   ) : (

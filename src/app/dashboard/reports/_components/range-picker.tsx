@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ListToolbar } from "@/components/ui/list-controls";
 import { RangePills } from "./range-pills";
 
-const PRESET_DAYS = { Today: 1, "7 days": 7, "30 days": 30, "90 days": 90, "12 months": 365 };
+const PRESET_DAYS = { Today: 1, "7 days": 7, "30 days": 30, "90 days": 90, Year: 365 };
 const BOUNDS = [
   ["from", "From"],
   ["to", "To"],

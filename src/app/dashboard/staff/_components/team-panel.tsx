@@ -63,7 +63,7 @@ export async function TeamPanel({ staff }: { staff: StaffActor }): Promise<React
           {
             heading: "Name",
             cell: ({ name, email, role, isYou }) => (
-              <div className="wrap-anywhere">
+              <div className="min-w-44 wrap-anywhere">
                 <b className="mr-x1">{name}</b> {isYou && <Tag tint="brand">You</Tag>}
                 <p className="md:hidden">{STAFF_ROLE_NAMES[role]}</p>
                 <Aside>{email}</Aside>

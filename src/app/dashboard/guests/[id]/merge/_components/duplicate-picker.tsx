@@ -41,8 +41,8 @@ export async function DuplicatePicker({ staff, kept, query }: DuplicatePickerPro
             />
           }
           columns={[
-            { heading: "Name", cell: ({ name }) => <b className="wrap-anywhere">{name}</b> },
-            CONTACT_COLUMN,
+            { heading: "Name", cell: ({ name }) => <b className="block min-w-20 wrap-anywhere">{name}</b> },
+            { ...CONTACT_COLUMN, minor: false },
             MEMBER_NUMBER_COLUMN,
             {
               heading: "Actions",
