@@ -81,7 +81,7 @@ export function rollBackTo({ id }: ById, sign: Signer): Promise<Release> {
 export function rollBackToBuiltIn(runtimeVersion: string, sign: Signer): Promise<Release> {
   return transaction(async (tx) => {
     if ((await tx.db.release.count({ where: { runtimeVersion } })) === 0) {
-      throw new Refusal("not_found", `Nothing has been published for version ${runtimeVersion}.`);
+      throw new Refusal("not_found", `Nothing has been published for runtime version ${runtimeVersion}.`);
     }
     return addRelease(tx, sign, {
       runtimeVersion,

@@ -1,9 +1,13 @@
 import { SECOND } from "@houselights/core/common/time";
+import { compareSync } from "bcryptjs";
+import { readFile } from "node:fs/promises";
 import { describe, expect } from "vitest";
 import { nextEvent, pairWithCode } from "@dev/testing/clients";
 import { test } from "@dev/testing/fixtures";
 import { createTestVenue } from "@dev/testing/venue";
-import { db } from "@/lib/runtime/runtime";
+import { setLogo } from "@/lib/venues/logo";
+import { setStaffPin } from "@/lib/venues/settings";
+import { publishTerms } from "@/lib/venues/terms";
 import { listScreenAlerts } from "../alerts";
 import { setNightlyWindow } from "../nightly-window";
 import { readScreen } from "../screens";
@@ -90,7 +94,7 @@ describe("replacing a tablet", () => {
     venue,
     server,
   }) => {
-    const station = await db().station.create({ data: { venueId: venue.owner.venue.id, name: "Grill" } });
+    const station = (await venue.api.post("/stations", { name: "Grill" })).body;
     const job = { name: "By the grill", role: "kitchen", stationId: station.id, soundOn: false };
     const old = await venue.pair(job);
     const hungUp = nextEvent(await old.connect(), "disconnect");
@@ -115,8 +119,27 @@ describe("replacing a tablet", () => {
   });
 });
 
-test("a new nightly window is pushed to screens", async ({ venue }) => {
-  const pushed = nextEvent(await (await venue.pair()).connect(), "config");
-  await setNightlyWindow(venue.owner, { start: "23:30", end: "01:00" });
-  expect((await pushed).nightlyWindow).toEqual({ start: "23:30", end: "01:00" });
+test("a change of PIN, logo, terms, products, nightly window or thresholds is pushed to screens", async ({ venue }) => {
+  const { owner, api } = venue;
+  const screen = await venue.pair({ role: "kiosk" });
+  const socket = await screen.connect();
+  async function pushedBy(change) {
+    const [config] = await Promise.all([nextEvent(socket, "config"), change()]);
+    return config;
+  }
+  const file = new File([await readFile("dev/demo/logo.svg")], "logo.svg");
+  const product = { name: "Day pass", kind: "visit", visits: 1, priceMinor: 800 };
+  const nightly = { start: "23:30", end: "01:00" };
+
+  expect(compareSync("9090", (await pushedBy(() => setStaffPin(owner, { pin: "9090" }))).staffPinHash)).toBe(true);
+  expect((await pushedBy(() => setLogo(owner, { file }))).logoPath).toMatch(/\.png$/);
+  expect((await pushedBy(() => publishTerms(owner, { body: "No studs." }))).terms.body).toBe("No studs.");
+  const { nightlyWindow, configVersion } = await pushedBy(() => setNightlyWindow(owner, nightly));
+  expect(nightlyWindow).toEqual(nightly);
+  expect((await pushedBy(() => api.post("/products", product))).configVersion).toBe(configVersion + 1);
+
+  const { id: stationId } = (await api.post("/stations", { name: "Grill" })).body;
+  await pushedBy(() => api.patch(`/screens/${screen.id}`, { role: "kitchen", stationId }));
+  const { station } = await pushedBy(() => api.patch(`/stations/${stationId}`, { amberAfterSeconds: 120 }));
+  expect(station.amberAfterSeconds).toBe(120);
 });
