@@ -1,6 +1,8 @@
 /// <reference types="node" />
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { hash } from "node:crypto";
 import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
 import { relative, resolve } from "node:path";
 
 function readServerUrl(): URL {
@@ -27,13 +29,23 @@ function updatesFrom(server: URL, projectRoot: string): ExpoConfig["updates"] {
   };
 }
 
+/** Changes with any native library, so that an update never reaches a build that lacks the native code that it needs. */
+function nativeLibrariesHash(projectRoot: string): string {
+  const load = createRequire(resolve(projectRoot, "package.json"));
+  const hasNativeCode = (name: string): boolean =>
+    (load.resolve.paths(name) ?? []).some((modules) => existsSync(resolve(modules, name, "android")));
+  const added = Object.keys(load("./package.json").dependencies).filter(hasNativeCode);
+  const libraries = ["react-native", "expo-modules-core", ...added].sort();
+  return hash("sha1", libraries.map((name) => `${name}@${load(`${name}/package.json`).version}`).join()).slice(0, 8);
+}
+
 /** Adds to app.json whatever depends on the server that the app is built for. */
 export default function configure({ config, projectRoot }: ConfigContext): Partial<ExpoConfig> {
   const server = readServerUrl();
   const isPlainHttp = server.protocol === "http:";
   return {
     ...config,
-    runtimeVersion: config.version,
+    runtimeVersion: `${config.version}-${nativeLibrariesHash(projectRoot)}`,
     updates: updatesFrom(server, projectRoot),
     ios: {
       ...config.ios,

@@ -1,8 +1,9 @@
 import { existsSync } from "node:fs";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { beforeAll, expect, test } from "vitest";
+import { beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import configure from "../../apps/tablet/app.config";
 import { runExpo, TABLET_FOLDER } from "../updates/expo-cli";
 
 const CERTIFICATE = "the certificate's text";
@@ -96,7 +97,7 @@ test("updates come from the build's own server, and have to be signed", () => {
   expect(secure.expoPlist).toMatchObject({
     EXUpdatesEnabled: true,
     EXUpdatesURL: "https://venue.example/updates/manifest",
-    EXUpdatesRuntimeVersion: secure.config.version,
+    EXUpdatesRuntimeVersion: secure.config.runtimeVersion,
     EXUpdatesCheckOnLaunch: "ERROR_RECOVERY_ONLY",
     EXUpdatesCodeSigningCertificate: CERTIFICATE,
     EXUpdatesCodeSigningMetadata: signing,
@@ -113,4 +114,25 @@ test("updates come from the build's own server, and have to be signed", () => {
 test("a build with no certificate takes no updates", () => {
   expect(plain.expoPlist.EXUpdatesEnabled).toBe(false);
   expect(plain.metaData.ENABLED).toBe("false");
+});
+
+test("the runtime version changes with a native library, and not with any other", async () => {
+  vi.stubEnv("EXPO_PUBLIC_API_URL", "https://venue.example");
+  async function runtimeVersionWith(upgrade) {
+    const projectRoot = await mkdtemp(join(tmpdir(), "houselights-project-"));
+    onTestFinished(() => rm(projectRoot, { recursive: true }));
+    const dependencies = { "react-native": "1", "expo-modules-core": "1", native: "1", plain: "1", ...upgrade };
+    await writeFile(join(projectRoot, "package.json"), JSON.stringify({ dependencies }));
+    for (const [name, version] of Object.entries(dependencies)) {
+      const library = join(projectRoot, "node_modules", name);
+      await mkdir(join(library, name === "native" ? "android" : "lib"), { recursive: true });
+      await writeFile(join(library, "package.json"), JSON.stringify({ version }));
+    }
+    return configure({ config: { version: "2.0.0" }, projectRoot }).runtimeVersion;
+  }
+
+  const before = await runtimeVersionWith({});
+  expect(before).toMatch(/^2\.0\.0-/);
+  expect(await runtimeVersionWith({ plain: "2" })).toBe(before);
+  expect(await runtimeVersionWith({ native: "2" })).not.toBe(before);
 });

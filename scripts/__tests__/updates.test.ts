@@ -14,10 +14,10 @@ const { version } = app.expo;
 // Hermes's compiler isn't built for Linux on Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
-let server, folder, settings, certificate, releaseId;
+let server, folder, settings, certificate, releaseId, runtimeVersion;
 
 const run = (name, args = [], change = {}) => runScript(`updates/${name}`, args, { ...settings, ...change });
-const ask = (asking) => askForUpdate(server.url, { runtimeVersion: version, certificate, ...asking });
+const ask = (asking) => askForUpdate(server.url, { runtimeVersion, certificate, ...asking });
 const readExported = (path) => readFile(join(folder, "kept", releaseId, path));
 const listingFor = async (platform) => JSON.parse(await readExported("metadata.json")).fileMetadata[platform];
 
@@ -36,7 +36,7 @@ beforeAll(async () => {
   await run("key");
   certificate = await readFile(settings.UPDATES_CERTIFICATE, "utf8");
   const printed = await run("publish", ["--note", "First night", "--keep-in", join(folder, "kept"), ...BYTECODE]);
-  [, releaseId] = /Published release (\S+)/.exec(printed);
+  [, releaseId, runtimeVersion] = /Published release (\S+) for runtime version (\S+)\./.exec(printed);
 }, 600_000);
 
 afterAll(async () => {
@@ -52,7 +52,7 @@ describe.each(["ios", "android"])("on %s", (platform) => {
     expect(manifest).toMatchObject({
       id: releaseId,
       createdAt: expect.stringMatching(CLIENT_TIME),
-      runtimeVersion: version,
+      runtimeVersion,
       extra: { expoClient: { name: "Houselights", version, scheme: "houselights" } },
     });
     expect((await downloadAsset(manifest.launchAsset)).equals(await readExported(listing.bundle))).toBe(true);
@@ -111,7 +111,7 @@ test("nothing is published with another key, an expired certificate or a failed 
 test("a rollback is a signed order to run the built-in code, or an earlier release made newest", async () => {
   const original = (await ask()).manifest;
 
-  await run("rollback", ["--to-built-in", version]);
+  await run("rollback", ["--to-built-in", runtimeVersion]);
   const { directive } = await ask({ runningId: releaseId });
   expect(directive).toEqual({
     type: "rollBackToEmbedded",

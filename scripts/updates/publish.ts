@@ -28,7 +28,7 @@ await runDatabaseCommand(async () => {
     console.log(`Bundling the app for ${serverUrl}. This takes a few minutes.`);
     const exported = await exportApp(serverUrl, folder, !values["no-bytecode"]);
     const { id, runtimeVersion } = await publishRelease(exported, sign, values.note);
-    console.log(`Published release ${id} for version ${runtimeVersion}.`);
+    console.log(`Published release ${id} for runtime version ${runtimeVersion}.`);
     await rename(folder, join(archive, id));
     console.log(`Its source maps are in ${join(archive, id)}.`);
   } finally {
