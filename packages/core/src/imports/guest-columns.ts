@@ -48,7 +48,7 @@ const fields = {
   },
   email: { label: "Email", headings: [heading(["e?mail"], `${OWN}|address|id`)] },
   phone: { label: "Phone", headings: phones },
-  otherPhone: { label: "Phone, if that is empty", headings: phones },
+  otherPhone: { label: "Fallback phone", headings: phones },
   dateOfBirth: { label: "Date of birth", headings: [heading(["dob|birth|birthday|born"], DATED)] },
   plan: {
     label: "Membership or pass",
@@ -86,8 +86,8 @@ const fields = {
       heading(["credits"]),
     ],
   },
-  planKind: { label: "Kind of plan", headings: [heading(["kind|type"], PLAN)] },
-  planId: { label: "Plan reference", headings: [heading(["plan|pass|pack|entitlement", ID])] },
+  planKind: { label: "Plan kind", isRare: true, headings: [heading(["kind|type"], PLAN)] },
+  planId: { label: "Plan reference", isRare: true, headings: [heading(["plan|pass|pack|entitlement", ID])] },
 };
 
 export type GuestField = keyof typeof fields;

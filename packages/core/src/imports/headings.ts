@@ -6,6 +6,8 @@ export interface FieldRule {
   label: string;
   /** The headings that mean this field, surest first. */
   headings: RegExp[];
+  /** Only offered for a file that seems to have it. */
+  isRare?: boolean;
 }
 
 /** What one kind of file can hold. */

@@ -1,8 +1,10 @@
 import { GUEST_COLUMNS } from "@houselights/core/imports/guest-columns";
 import { MATCH_COLUMNS } from "@houselights/core/imports/match-columns";
 import type { Layout, Mapping } from "@houselights/core/imports/schemas";
-import type { ReactNode } from "react";
+import { clsx } from "clsx";
+import { type ReactNode, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
+import { Callout } from "@/components/ui/callout";
 import { SelectField } from "@/components/ui/fields";
 
 interface ColumnChoicesProps extends Pick<Layout, "columns" | "mapping"> {
@@ -11,14 +13,17 @@ interface ColumnChoicesProps extends Pick<Layout, "columns" | "mapping"> {
 }
 
 export function ColumnChoices({ columns, mapping, forMatches, onChange }: ColumnChoicesProps): ReactNode {
-  const fields = Object.entries((forMatches ? MATCH_COLUMNS : GUEST_COLUMNS).fields);
+  const [proposed] = useState(mapping);
+  const rules = Object.entries((forMatches ? MATCH_COLUMNS : GUEST_COLUMNS).fields);
+  const fields = rules.filter(([name, { isRare }]) => !isRare || name in proposed);
   const form = useForm({
-    defaultValues: Object.fromEntries(fields.map(([name]) => [name, String(mapping[name] ?? "")])),
+    defaultValues: Object.fromEntries(fields.map(([name]) => [name, String(proposed[name] ?? "")])),
   });
   const options = [
-    { value: "", label: "Not in the file" },
+    { value: "", label: "None" },
     ...columns.map(({ heading }, at) => ({ value: String(at), label: heading })),
   ];
+  const unused = columns.filter(({ example }, at) => example && !Object.values(mapping).includes(at));
 
   function change(): void {
     const chosen = Object.entries(form.getValues()).filter(([, column]) => column !== "");
@@ -29,14 +34,20 @@ export function ColumnChoices({ columns, mapping, forMatches, onChange }: Column
     <FormProvider {...form}>
       <div onChange={change} className="grid grid-cols-2 items-end gap-x-x4 gap-y-x3 md:grid-cols-3 xl:grid-cols-5">
         {fields.map(([name, { label }]) => (
-          <SelectField
-            key={name}
-            name={name}
-            label={label}
-            options={options}
-            hint={<span className="block min-h-lh truncate">{columns[mapping[name] ?? -1]?.example}</span>}
-          />
+          <div key={name} className={clsx(name in mapping ? "[&_select]:font-bold" : "text-fg-neutral-muted")}>
+            <SelectField
+              name={name}
+              label={label}
+              options={options}
+              hint={<span className="block min-h-lh truncate">{columns[mapping[name] ?? -1]?.example}</span>}
+            />
+          </div>
         ))}
+        {unused.length > 0 && (
+          <div className="col-span-full">
+            <Callout>Columns that won't be imported: {unused.map(({ heading }) => heading).join(", ")}.</Callout>
+          </div>
+        )}
       </div>
     </FormProvider>
   );

@@ -60,10 +60,7 @@ export function PreviewPanel({ forecast, busy, onImport }: PreviewPanelProps): R
           rows={sample}
           rowKey={({ row }) => String(row)}
           empty={null}
-          columns={[
-            { heading: "Row", minor: true, cell: ({ row }) => row },
-            ...Object.keys(sample[0]?.cells ?? {}).map(columnFor),
-          ]}
+          columns={[{ heading: "Row", cell: ({ row }) => row }, ...Object.keys(sample[0]?.cells ?? {}).map(columnFor)]}
         />
       </Panel>
       <ProblemsPanel

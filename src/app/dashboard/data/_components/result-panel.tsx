@@ -4,6 +4,7 @@ import { Download } from "lucide-react";
 import type { ReactNode } from "react";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { Panel } from "@/components/ui/panel";
+import { saveFile } from "@/components/ui/save-file";
 import { CountTiles } from "./count-tiles";
 import { ProblemsPanel } from "./problems-panel";
 
@@ -12,9 +13,7 @@ async function download(problems: Problem[]): Promise<void> {
   const parts: string[] = [];
   for await (const part of writeCsv([problems], { Row: ({ row }) => row, Problem: ({ message }) => message }))
     parts.push(part);
-  const href = URL.createObjectURL(new Blob(parts, { type: "text/csv" }));
-  Object.assign(document.createElement("a"), { href, download: "import-problems.csv" }).click();
-  URL.revokeObjectURL(href);
+  saveFile(new File(parts, "import-problems.csv", { type: "text/csv" }));
 }
 
 interface ResultPanelProps {
@@ -32,7 +31,7 @@ export function ResultPanel({ result, leagueId, onRestart }: ResultPanelProps): 
         description={
           leagueId
             ? "The league's table and its scoreboards are up to date."
-            : "These guests can check in now. The kiosk offers your terms to those who haven't accepted them."
+            : "The kiosk knows these guests now, and offers your terms to those who haven't accepted them."
         }
         actions={
           <>
