@@ -7,6 +7,8 @@ import type { Answers, Job, Report, Task, WorkerMessage } from "./worker/protoco
 
 const HEAP_MEGABYTES = 1280;
 const TIME_LIMIT = 10 * MINUTE;
+// Each holds its file in the server's memory.
+const MAX_WAITING = 10;
 
 export interface Watcher {
   report?: Report;
@@ -20,12 +22,15 @@ const stopped = (): Refusal => new Refusal("unavailable", "The import was stoppe
  * Does a task in a process of its own. Unlike a thread, a process can run out of memory
  * on a hostile file without taking the server with it, and gives all of its memory back.
  */
-export function runWorker<Name extends Task>(
+export async function runWorker<Name extends Task>(
   task: Name,
   job: Job,
   { report, signal }: Watcher,
 ): Promise<Answers[Name]> {
   const { path, nodeOptions, inTurn } = runtime().importWorker;
+  if (inTurn.pendingCount >= MAX_WAITING) {
+    throw new Refusal("unavailable", "The server is busy with other imports. Try again in a minute.");
+  }
   return inTurn(() => {
     if (signal?.aborted) throw stopped();
     const worker = fork(path, {

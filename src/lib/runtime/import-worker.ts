@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import limitConcurrency from "p-limit";
+import limitConcurrency, { type LimitFunction } from "p-limit";
 
 const WORKERS_AT_ONCE = 2;
 
@@ -8,7 +8,7 @@ export interface ImportWorker {
   path: string;
   nodeOptions: string[];
   databaseUrl: string;
-  inTurn: <Result>(work: () => Promise<Result>) => Promise<Result>;
+  inTurn: LimitFunction;
 }
 
 /** The worker takes the form that the server has: TypeScript source, or a bundle beside the server's. */

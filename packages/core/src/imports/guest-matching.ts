@@ -1,9 +1,13 @@
+import { counted } from "../common/wording";
 import { nameKey } from "../guests/names";
 import type { Guest } from "../guests/schemas";
 import { quoted, RowProblem, withoutZeros } from "./cells";
 import { GUEST_DETAILS, type GuestLine, type ListedDetails } from "./guest-cells";
 import { sift, type Sifted } from "./layout";
 import type { ListedPlan } from "./plan-cells";
+
+// Each row is compared with each plan that its guest holds.
+const MAX_PLANS_EACH = 5000;
 
 export type KnownGuest = Pick<Guest, "id" | keyof ListedDetails>;
 
@@ -88,6 +92,9 @@ class Register {
     }
     if (name && details.name && personKey(details) !== personKey(line)) {
       throw new RowProblem(`Row ${firstRow} gives the same member number to ${quoted(details.name)}.`);
+    }
+    if (line.plan && person.plans.length === MAX_PLANS_EACH) {
+      throw new RowProblem(`A file can have at most ${counted(MAX_PLANS_EACH, "plan")} for one guest.`);
     }
     if (!qrCode) return;
     if ((this.byCode.get(qrCode) ?? person) !== person) {

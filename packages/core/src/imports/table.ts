@@ -37,7 +37,9 @@ function isTotal({ cells }: Line): boolean {
   return /^(?:grand )?totals?(?::.*)?$/i.test(tidyCell(cells.find(isFilled)));
 }
 
-/** Leaves out what surrounds the data: a title, headings repeated on each page and a closing total. */
+const hasWords = ({ cells }: Line): boolean => cells.some((text) => /[\p{L}\p{N}]/u.test(text));
+
+/** Leaves out what surrounds the data: a title, ruled lines, headings repeated on each page and a closing total. */
 export function toTable(filledLines: Line[], columns: Columns): Table {
   const { index } = findHeader(filledLines, columns);
   const header = filledLines[index]?.cells;
@@ -46,7 +48,8 @@ export function toTable(filledLines: Line[], columns: Columns): Table {
     throw new Refusal("too_large", `That file has more than the limit of ${MAX_COLUMNS} columns.`);
   }
 
-  const lines = filledLines.slice(index + 1).filter(({ cells }) => header.some((text, at) => text !== cells[at]));
+  const repeatsHeader = ({ cells }: Line): boolean => header.every((text, at) => text === cells[at]);
+  const lines = filledLines.slice(index + 1).filter((line) => hasWords(line) && !repeatsHeader(line));
   if (lines.slice(-1).some(isTotal)) lines.pop();
   if (lines.length === 0) throw new Refusal("invalid_input", "That file has no rows below its headings.");
   if (lines.length > MAX_IMPORT_ROWS) throw new Refusal("too_large", TOO_MANY_ROWS);

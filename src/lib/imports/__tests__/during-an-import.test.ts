@@ -76,3 +76,9 @@ test("an import that loses the database leaves nothing behind", async ({ venue }
   expect(await ending).toBeInstanceOf(Error);
   expect(await countGuests(venue)).toBe(2);
 });
+
+test("an import is told to try again when ten are already waiting their turn", async ({ venue }) => {
+  const busy = new Promise((resolve) => onTestFinished(() => resolve()));
+  for (let each = 0; each < 12; each++) runtime().importWorker.inTurn(() => busy);
+  await expect(importFile(venue.owner, { file: new Blob(["Name"]) })).rejects.toThrow("busy with other imports");
+});

@@ -68,6 +68,7 @@ const FORMS = {
   ),
   "empty rows": csv("", HEADER, ",,,,,,,,,", INES, "  ", KOFI, ",,,", ""),
   "repeated headings and a total": csv(HEADER, INES, HEADER, KOFI, "Total,,,,,,,,,7"),
+  "ruled lines and a code fence": csv("```csv", HEADER, "-----,-----", INES, KOFI, "```"),
   "every cell quoted": withCells((text) => `"${text}"`),
   "a space before each quoted cell": withCells((text) => `"${text}"`, ", "),
   "padded cells and no-break spaces": withCells((text) => ` ${text.replace(" ", "\u00a0")} `),

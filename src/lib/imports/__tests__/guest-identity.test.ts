@@ -90,3 +90,8 @@ test("a repeated row is one pass, and two passes bought on one day keep their ow
   const held = [{ ...PACK, id: "full", visitsLeft: 9 }, PACK];
   expect(await passes(held, "007,Swim,2027-01-01,,5", "007,Swim,2027-01-01,,10")).toMatchObject(counts(0, 0, 1));
 });
+
+test("rows past 5,000 for one guest are problems", async () => {
+  const { problems } = await passes([], ...Array.from({ length: 5001 }, (_, at) => `007,Swim ${at},,,1`));
+  expect(problems).toEqual([{ row: 5002, message: expect.stringContaining("5,000 plans") }]);
+});
