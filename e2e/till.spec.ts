@@ -48,11 +48,7 @@ test("a new venue sets up a station and a menu, sells from it and sells out", as
   await expect(tile(dashboard, "Margherita Sold out")).toBeDisabled();
 });
 
-test("an order is voided in part, turns ready, is added to and is cancelled", async ({
-  dashboard,
-  venue,
-  pairTablet,
-}) => {
+test("an order is voided, readied, added to and cancelled", async ({ dashboard, venue, pairTablet }) => {
   const tablet = await pairTablet(await setUpGrill(venue));
   await ringUpTableFour(dashboard);
   const [order, ticket] = [dashboard.getByRole("article", { name: "Order 1" }), card(tablet, 1)];

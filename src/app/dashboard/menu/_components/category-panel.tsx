@@ -11,7 +11,7 @@ import { AddItem, EditItem, type MenuSetting } from "./item-form";
 
 function ItemName({ name, soldOut, optionGroups }: MenuItem): ReactNode {
   return (
-    <div className="min-w-28 wrap-anywhere xl:w-96">
+    <div className="min-w-24 wrap-anywhere xl:w-96">
       <b className="mr-x2">{name}</b>
       {soldOut && <Tag tint="critical">Sold out</Tag>}
       <Aside>{optionGroups.map((group) => group.name).join(", ")}</Aside>

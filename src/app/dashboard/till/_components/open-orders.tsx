@@ -15,6 +15,8 @@ import { Tag } from "@/components/ui/tag";
 import type { OpenOrder } from "@/lib/kitchen/open-orders";
 import { VoidModal } from "./void-modal";
 
+const FIRST_SHOWN = 36;
+
 interface OrderContext {
   stationNames: Record<string, string>;
   region: Region;
@@ -107,6 +109,7 @@ function OrderCard({ order, stationNames, region, onAddTo }: OrderContext & { or
 }
 
 export function OpenOrders({ orders, ...context }: OrderContext & { orders: OpenOrder[] }): ReactNode {
+  const [shown, setShown] = useState(FIRST_SHOWN);
   const readiness = ({ tickets }: OpenOrder): number => Number(stageOf(tickets) === "ready");
   return (
     <Panel title="Open orders" count={orders.length}>
@@ -114,6 +117,7 @@ export function OpenOrders({ orders, ...context }: OrderContext & { orders: Open
         <div className="grid grid-cols-[repeat(auto-fill,minmax(15rem,1fr))] gap-x3">
           {orders
             .toSorted((a, b) => readiness(b) - readiness(a))
+            .slice(0, shown)
             .map((order) => (
               <OrderCard key={order.id} order={order} {...context} />
             ))}
@@ -124,6 +128,11 @@ export function OpenOrders({ orders, ...context }: OrderContext & { orders: Open
           title="Nothing in the kitchen"
           hint="Send an order, and follow it here until it is ready."
         />
+      )}
+      {orders.length > shown && (
+        <Button className="mt-x3 w-full" onClick={() => setShown(Infinity)}>
+          Show {orders.length - shown} more
+        </Button>
       )}
     </Panel>
   );

@@ -1,5 +1,5 @@
 import type { Ticket } from "@houselights/core/kitchen/ticket-schemas";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "~/design/text";
 import { dark, radius, space } from "~/design/theme";
@@ -9,6 +9,10 @@ import { ScrollingItems } from "./scrolling-items";
 import { TicketHeader } from "./ticket-header";
 
 export const TicketCard = memo(function TicketCard({ ticket, width }: { ticket: Ticket; width: number }): ReactNode {
+  // Each bump brings a new card into the list, out of sight. Drawing that one mustn't hold up the bump.
+  const isDrawn = useDeferredValue(true, false);
+  if (!isDrawn) return <View style={[styles.card, { width }]} />;
+
   const remarks = [ticket.status === "recalled" && "Recalled", ticket.isAddition && "Added to order"].filter(Boolean);
   return (
     <View role="group" aria-label={`Order ${ticket.orderNumber}`} style={[styles.card, { width }]}>
