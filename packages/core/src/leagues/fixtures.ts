@@ -57,6 +57,8 @@ function fillDay(date: string, queue: Pairing[], { times, pitches, minutes, time
       const isFree = (team: string): boolean =>
         !playing.has(team) && !meanwhile.some(({ home, away }) => team === home || team === away);
       const next = queue.find(({ home, away }) => isFree(home) && isFree(away));
+      // With nothing else on, a later time would free nobody.
+      if (!next && meanwhile.length === 0) return placed;
       if (!next) break;
       queue.splice(queue.indexOf(next), 1);
       playing.add(next.home).add(next.away);

@@ -12,9 +12,9 @@ export function signed(number: number): string {
   return number < 0 ? `−${-number}` : number > 0 ? `+${number}` : "0";
 }
 
-/** The marks after a team's name that lead to its footnotes. */
+/** The marks after a team's name that lead to its footnotes. With no space, a dagger reads as a "t". */
 export function footnoteMarks({ adjustments, placedBy }: TableRow): string {
-  return (adjustments.length > 0 ? ADJUSTED : "") + (placedBy === "head_to_head" ? HEAD_TO_HEAD : "");
+  return (adjustments.length > 0 ? ADJUSTED : "") + (placedBy === "head_to_head" ? ` ${HEAD_TO_HEAD}` : "");
 }
 
 export function describeAdjustment(points: number): string {

@@ -78,7 +78,8 @@ export function buildTable({ league, teams, matches, adjustments }: Season): Tab
 
   function place(tied: Standing[], [rule = "name", ...later]: Placing[]): Omit<TableRow, "rank">[] {
     const placed = (standing: Standing): Omit<TableRow, "rank"> => ({ ...standing, placedBy: rule });
-    if (rule === "name") return tied.sort((first, second) => first.team.localeCompare(second.team, "en")).map(placed);
+    if (rule === "name")
+      return tied.sort((first, second) => first.team.localeCompare(second.team, "en", { numeric: true })).map(placed);
 
     const compare: Compare =
       rule === "head_to_head"

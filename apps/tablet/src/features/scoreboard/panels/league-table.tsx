@@ -94,7 +94,13 @@ function Standing({ row, height }: { row: TableRow; height: number }): ReactNode
       </Lettering>
       {FIGURES.map(([heading, figureOf]) => (
         <Cell key={heading} width={figure}>
-          <Lettering size={text} within={{ width: figure, height: inside }} weight="medium" ink="neutralMuted" tabular>
+          <Lettering
+            size={text}
+            within={{ width: 0.85 * figure, height: inside }}
+            weight="medium"
+            ink="neutralMuted"
+            tabular
+          >
             {figureOf(row)}
           </Lettering>
         </Cell>

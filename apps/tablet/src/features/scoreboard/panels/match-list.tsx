@@ -21,7 +21,7 @@ function Team({ match, side, width, height }: Box & { match: Match; side: Side }
   const { unit, isPortrait } = useCanvas();
   const size = Math.min(isPortrait ? 3.8 : 4.6, 0.5 * height);
   const shirtRoom = 2.2 * size;
-  const nameBox = { width: width - shirtRoom - 2, height };
+  const nameBox = { width: width - shirtRoom - 2, height: Math.min(0.85 * height, 4 * size) };
   const hasLost = match.status === "finished" && match[`${side}Score`] < Math.max(match.homeScore, match.awayScore);
   return (
     <View style={[layout.fill, layout.row, side === "home" && { flexDirection: "row-reverse" }]}>
