@@ -1,4 +1,4 @@
-import { AsYouType, type CountryCode, parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { AsYouType, type CountryCode, parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/min";
 
 const digitsOf = (typed: string): string => typed.replace(/\D/g, "");
 
@@ -12,20 +12,28 @@ function withoutTrunkPrefix(international: string): string {
   return read && read !== international && isPhone(read) ? withoutTrunkPrefix(read) : international;
 }
 
+function asDialled(typed: string, country: string): PhoneNumber | undefined {
+  const dialled = typed.includes("+") ? undefined : parsePhoneNumberFromString(digitsOf(typed), country as CountryCode);
+  return dialled && isPhone(dialled.number) ? dialled : undefined;
+}
+
 /**
  * The international numbers ("+447700900123") that typed digits could mean, likeliest first:
  * as dialled from the venue's country, then as an international number without its plus.
  */
 export function phoneReadings(typed: string, country: string): [string, ...string[]] {
-  const digits = digitsOf(typed);
-  const international = withoutTrunkPrefix(`+${digits}`);
-  const dialled = typed.includes("+") ? undefined : parsePhoneNumberFromString(digits, country as CountryCode)?.number;
-  const national = dialled && isPhone(dialled) ? withoutTrunkPrefix(dialled) : international;
+  const international = withoutTrunkPrefix(`+${digitsOf(typed)}`);
+  const dialled = asDialled(typed, country);
+  const national = dialled ? withoutTrunkPrefix(dialled.number) : international;
   return national === international ? [international] : [national, international];
 }
 
 /** The form in which a number is stored, shown and exported. */
 export function normalisePhone(typed: string, country: string): string {
+  // Most numbers are plainly national, and an import has too many to try every reading of each.
+  const dialled = asDialled(typed, country);
+  if (dialled?.isPossible() && withoutTrunkPrefix(dialled.number) === dialled.number) return dialled.number;
+
   const [national, international] = phoneReadings(typed, country);
   const lostItsPlus =
     international !== undefined &&
