@@ -16,6 +16,7 @@ CREATE TABLE "Guest" (
   "dateOfBirth" date,
   "termsAcceptedAt" timestamptz(3),
   "termsVersion" integer,
+  "importDigest" integer,
   "createdAt" timestamptz(3) NOT NULL,
   "erasedAt" timestamptz(3),
   UNIQUE ("venueId", "qrCode")
@@ -37,6 +38,7 @@ CREATE TABLE "Entitlement" (
   "startsAt" timestamptz(3),
   "visitsLeft" integer CHECK ("visitsLeft" >= 0),
   "status" "EntitlementStatus" NOT NULL DEFAULT 'active',
+  "importDigest" integer,
   "createdAt" timestamptz(3) NOT NULL
 );
 CREATE INDEX ON "Entitlement" ("guestId");

@@ -10,7 +10,7 @@ import { guestsOf } from "./guest-rows";
 type Validity<Bound> = Record<"validFrom" | "validTo", Bound>;
 
 /** A row from Prisma or pg, or from `json_agg`, which gives its times as text. */
-export type StoredEntitlement = Omit<EntitlementRow, "createdAt" | "startsAt" | keyof Validity<Date>> &
+export type StoredEntitlement = Omit<EntitlementRow, "createdAt" | "importDigest" | "startsAt" | keyof Validity<Date>> &
   Validity<Date | string>;
 
 export function toEntitlement(row: StoredEntitlement): Entitlement {

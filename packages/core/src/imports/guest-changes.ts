@@ -1,13 +1,15 @@
 import type { Entitlement } from "../guests/entitlement-schemas";
 import { tidyText, withoutZeros } from "./cells";
 import { GUEST_DETAILS, type ListedDetails } from "./guest-cells";
-import type { KnownGuest } from "./guest-matching";
+import type { Digested, KnownGuest } from "./guest-matching";
 import type { ListedPlan } from "./plan-cells";
 
-export interface HeldPlan extends Pick<Entitlement, "id" | "label" | "status" | "visitsLeft"> {
+export interface HeldPlan extends Digested, Pick<Entitlement, "id" | "label" | "status" | "visitsLeft"> {
   validFrom: number;
   validTo: number;
 }
+
+export type DigestedPlan = ListedPlan & Digested;
 
 /** Whether the file only has a worse spelling of what is stored. */
 function saysNoMore(detail: keyof ListedDetails, stored: string, listed: string): boolean {
@@ -43,7 +45,8 @@ const LIKENESSES: ((listed: ListedPlan, held: HeldPlan) => boolean)[] = [
 ];
 
 /** Visits only go down: the file can't know of the ones that were spent here. */
-function revise(held: HeldPlan, listed: ListedPlan): HeldPlan | undefined {
+function revise(held: HeldPlan, listed: DigestedPlan): HeldPlan | undefined {
+  if (listed.importDigest === held.importDigest) return undefined;
   const { validTo = held.validTo, status = held.status } = listed;
   const validFrom = Math.min(listed.validFrom ?? held.validFrom, validTo);
   const visitsLeft =
@@ -53,14 +56,14 @@ function revise(held: HeldPlan, listed: ListedPlan): HeldPlan | undefined {
     validTo === held.validTo &&
     status === held.status &&
     visitsLeft === held.visitsLeft;
-  return isSame ? undefined : { ...held, validFrom, validTo, status, visitsLeft };
+  return isSame ? undefined : { ...held, validFrom, validTo, status, visitsLeft, importDigest: listed.importDigest };
 }
 
 const byVisits = (one: ListedPlan | HeldPlan, other: ListedPlan | HeldPlan): number =>
   (one.visitsLeft ?? 0) - (other.visitsLeft ?? 0);
 
 /** Pairs one guest's rows with the plans that they hold. A row given twice counts once. */
-export function changedPlans(listed: ListedPlan[], held: HeldPlan[]): { added: ListedPlan[]; revised: HeldPlan[] } {
+export function changedPlans(listed: DigestedPlan[], held: HeldPlan[]): { added: DigestedPlan[]; revised: HeldPlan[] } {
   const distinct = listed.length > 1 ? new Map(listed.map((plan) => [JSON.stringify(plan), plan])).values() : listed;
   const unpaired = new Set([...distinct].sort(byVisits));
   const unclaimed = [...held].sort(byVisits);

@@ -9,7 +9,12 @@ import type { ListedPlan } from "./plan-cells";
 // Each row is compared with each plan that its guest holds.
 const MAX_PLANS_EACH = 5000;
 
-export type KnownGuest = Pick<Guest, "id" | keyof ListedDetails>;
+export interface Digested {
+  /** A checksum of what a file last said. A row that says the same again is old news, and undoes no later edit. */
+  importDigest: number | null;
+}
+
+export type KnownGuest = Pick<Guest, "id" | keyof ListedDetails> & Digested;
 
 /** One person: their record if they have one, and all that the file's rows say of them. */
 export interface Person {

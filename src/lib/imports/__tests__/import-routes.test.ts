@@ -49,6 +49,19 @@ test("a newer file changes what it gives, and its empty cells clear nothing", as
   ]);
 });
 
+test("the same file again undoes no renewal, top-up or replaced card", async ({ venue }) => {
+  const file = csv("Member number,Name,Barcode,Pass,Expiry,Visits left", "1,Ada Obi,LOST-CARD,Swim,2030-01-31,2");
+  await upload(venue, file);
+  const [{ id, entitlements }] = await guestsAt(venue);
+  await venue.api.patch(`/guests/${id}`, { qrCode: "NEW-CARD" });
+  await venue.api.patch(`/entitlements/${entitlements[0].id}`, { validTo: "2031-01-31", visitsLeft: 12 });
+
+  expect((await upload(venue, file)).body).toEqual(result(0, 0, 1));
+  expect(await guestsAt(venue)).toMatchObject([
+    { qrCode: "NEW-CARD", entitlements: [{ validTo: "2031-01-31T23:59:59.999Z", visitsLeft: 12 }] },
+  ]);
+});
+
 test("a file sent twice at once makes each guest once, and only at its own venue", async ({ server, venue }) => {
   const neighbour = await createTestVenue(server);
   const theirs = (await neighbour.api.post("/guests", { name: "Tom Ray", memberNumber: "1" })).body;

@@ -10,17 +10,18 @@ const BATCH_SIZE = 2000;
 const NO_END = "9999-12-31";
 
 const GUEST_RECORD = raw(`id uuid, name text, "searchName" text, email text, phone text,
-  "memberNumber" text, "qrCode" text, "dateOfBirth" date`);
+  "memberNumber" text, "qrCode" text, "dateOfBirth" date, "importDigest" int`);
 const PLAN_RECORD = raw(`id uuid, "guestId" uuid, type "EntitlementType", label text,
-  "validFrom" float8, "validTo" float8, "visitsLeft" int, status "EntitlementStatus"`);
+  "validFrom" float8, "validTo" float8, "visitsLeft" int, status "EntitlementStatus", "importDigest" int`);
 
 /** Takes no lock, so guests check in while their rows are compared. */
 export async function readHoldings(client: Client, { venue }: Job): Promise<Holdings> {
   const guests = await client.query<KnownGuest>(sql`
-    SELECT id, name, email, phone, "memberNumber", "qrCode", to_char("dateOfBirth", 'YYYY-MM-DD') AS "dateOfBirth"
+    SELECT id, name, email, phone, "memberNumber", "qrCode", "importDigest",
+      to_char("dateOfBirth", 'YYYY-MM-DD') AS "dateOfBirth"
     FROM "Guest" WHERE "venueId" = ${venue.id} AND "erasedAt" IS NULL`);
   const plans = await client.query<HeldPlan & { guestId: string }>(sql`
-    SELECT e.id, "guestId", label, status, "visitsLeft",
+    SELECT e.id, "guestId", label, status, "visitsLeft", e."importDigest",
       (extract(epoch FROM "validFrom") * 1000)::float8 AS "validFrom",
       (extract(epoch FROM "validTo") * 1000)::float8 AS "validTo"
     FROM "Entitlement" e JOIN "Guest" g ON g.id = e."guestId" WHERE g."venueId" = ${venue.id}`);
@@ -32,7 +33,8 @@ export async function readHoldings(client: Client, { venue }: Job): Promise<Hold
 
 async function insertGuests(client: Client, { venue, now }: Job, guests: GuestColumns[]): Promise<void> {
   await client.query(sql`
-    INSERT INTO "Guest" (id, name, "searchName", email, phone, "memberNumber", "qrCode", "dateOfBirth", "venueId", "createdAt")
+    INSERT INTO "Guest" (id, name, "searchName", email, phone, "memberNumber", "qrCode", "dateOfBirth",
+      "importDigest", "venueId", "createdAt")
     SELECT listed.*, ${venue.id}, ${now} FROM json_to_recordset(${JSON.stringify(guests)}) AS listed(${GUEST_RECORD})`);
 }
 
@@ -40,8 +42,10 @@ async function insertGuests(client: Client, { venue, now }: Job, guests: GuestCo
 async function insertPlans(client: Client, { venue, now }: Job, plans: NewPlan[]): Promise<void> {
   const today = startOfDate(venueDate(now, venue.timeZone), venue.timeZone);
   await client.query(sql`
-    INSERT INTO "Entitlement" (id, "venueId", "createdAt", "guestId", type, label, "visitsLeft", status, "validFrom", "validTo")
-    SELECT gen_random_uuid(), ${venue.id}, ${now}, "guestId", type, label, "visitsLeft", coalesce(status, 'active'),
+    INSERT INTO "Entitlement" (id, "venueId", "createdAt", "guestId", type, label, "visitsLeft", "importDigest",
+      status, "validFrom", "validTo")
+    SELECT gen_random_uuid(), ${venue.id}, ${now}, "guestId", type, label, "visitsLeft", "importDigest",
+      coalesce(status, 'active'),
       coalesce(to_timestamp("validFrom" / 1000), least(${today}, to_timestamp("validTo" / 1000))),
       coalesce(to_timestamp("validTo" / 1000), ${endOfDate(NO_END, venue.timeZone)})
     FROM json_to_recordset(${JSON.stringify(plans)}) AS listed(${PLAN_RECORD})
@@ -59,13 +63,14 @@ async function revise(client: Client, _job: Job, revisions: Revision[]): Promise
       name = coalesce(listed.name, g.name), "searchName" = coalesce(listed."searchName", g."searchName"),
       email = coalesce(listed.email, g.email), phone = coalesce(listed.phone, g.phone),
       "memberNumber" = coalesce(listed."memberNumber", g."memberNumber"), "qrCode" = coalesce(listed."qrCode", g."qrCode"),
-      "dateOfBirth" = coalesce(listed."dateOfBirth", g."dateOfBirth")
+      "dateOfBirth" = coalesce(listed."dateOfBirth", g."dateOfBirth"), "importDigest" = listed."importDigest"
     FROM json_to_recordset(${JSON.stringify(guests)}) AS listed(${GUEST_RECORD})
     WHERE g.id = listed.id AND g."erasedAt" IS NULL`);
   await client.query(sql`
     UPDATE "Entitlement" e SET
       "validFrom" = to_timestamp(listed."validFrom" / 1000), "validTo" = to_timestamp(listed."validTo" / 1000),
-      status = listed.status, "visitsLeft" = least(e."visitsLeft", listed."visitsLeft")
+      status = listed.status, "visitsLeft" = least(e."visitsLeft", listed."visitsLeft"),
+      "importDigest" = listed."importDigest"
     FROM json_to_recordset(${JSON.stringify(plans)}) AS listed(${PLAN_RECORD})
     WHERE e.id = listed.id`);
 }

@@ -1,9 +1,15 @@
 import type { ListedDetails } from "@houselights/core/imports/guest-cells";
-import { changedDetails, changedPlans, type HeldPlan } from "@houselights/core/imports/guest-changes";
-import type { KnownGuest, Person } from "@houselights/core/imports/guest-matching";
+import {
+  changedDetails,
+  changedPlans,
+  type DigestedPlan,
+  type HeldPlan,
+} from "@houselights/core/imports/guest-changes";
+import type { Digested, KnownGuest, Person } from "@houselights/core/imports/guest-matching";
 import type { ListedPlan } from "@houselights/core/imports/plan-cells";
 import type { ImportCounts } from "@houselights/core/imports/schemas";
 import { randomUUID } from "node:crypto";
+import { crc32 } from "node:zlib";
 import { nameColumns, newMemberNumber, newQrCode } from "@/lib/guests/guest-rows";
 
 export interface Holdings {
@@ -11,8 +17,8 @@ export interface Holdings {
   plansByGuest: Map<string, HeldPlan[]>;
 }
 
-export type GuestColumns = ListedDetails & { id: string; searchName?: string };
-export type NewPlan = ListedPlan & { guestId: string };
+export type GuestColumns = ListedDetails & Digested & { id: string; searchName?: string };
+export type NewPlan = DigestedPlan & { guestId: string };
 
 /** A change to what a check-in reads, which therefore needs the guest's lock. */
 export interface Revision {
@@ -37,8 +43,11 @@ function numberIssuer(taken: Set<string | null | undefined>): () => string {
   };
 }
 
-const columnsOf = (id: string, details: ListedDetails): GuestColumns => ({
+const digestOf = (listed: ListedDetails | ListedPlan): number => crc32(JSON.stringify(listed)) | 0;
+
+const columnsOf = (id: string, details: ListedDetails, importDigest: number): GuestColumns => ({
   id,
+  importDigest,
   ...details,
   ...(details.name && nameColumns(details.name)),
 });
@@ -52,18 +61,21 @@ export function listGuestWrites(people: Person[], { guests, plansByGuest }: Hold
 
   for (const { known, details, plans } of people) {
     const guestId = known?.id ?? randomUUID();
-    const { added, revised } = changedPlans(plans, plansByGuest.get(guestId) ?? []);
+    const digest = digestOf(details);
+    const digested = plans.map((plan) => ({ importDigest: digestOf(plan), ...plan }));
+    const { added, revised } = changedPlans(digested, plansByGuest.get(guestId) ?? []);
     for (const plan of added) writes.newPlans.push({ guestId, ...plan });
 
     if (!known) {
       const { memberNumber = issueNumber(), qrCode = newQrCode() } = details;
-      writes.newGuests.push(columnsOf(guestId, { ...details, memberNumber, qrCode }));
+      writes.newGuests.push(columnsOf(guestId, { ...details, memberNumber, qrCode }, digest));
       counts.created += 1;
       continue;
     }
-    const changed = changedDetails(known, details);
+    const changed = digest === known.importDigest ? undefined : changedDetails(known, details);
     const isRevised = changed !== undefined || revised.length > 0;
-    if (isRevised) writes.revisions.push({ guestId, guest: changed && columnsOf(guestId, changed), plans: revised });
+    if (isRevised)
+      writes.revisions.push({ guestId, guest: changed && columnsOf(guestId, changed, digest), plans: revised });
     counts[isRevised || added.length > 0 ? "updated" : "unchanged"] += 1;
   }
   return writes;
