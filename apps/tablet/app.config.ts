@@ -41,6 +41,10 @@ function nativeLibrariesHash(projectRoot: string): string {
 
 /** Adds to app.json whatever depends on the server that the app is built for. */
 export default function configure({ config, projectRoot }: ConfigContext): Partial<ExpoConfig> {
+  // Expo's command line loads this file itself, but the step that expo-updates adds to Xcode and Gradle doesn't.
+  const settingsFile = resolve(projectRoot, ".env.local");
+  if (existsSync(settingsFile)) process.loadEnvFile(settingsFile);
+
   const server = readServerUrl();
   const isPlainHttp = server.protocol === "http:";
   return {

@@ -116,23 +116,33 @@ test("a build with no certificate takes no updates", () => {
   expect(plain.metaData.ENABLED).toBe("false");
 });
 
-test("the runtime version changes with a native library, and not with any other", async () => {
-  vi.stubEnv("EXPO_PUBLIC_API_URL", "https://venue.example");
-  async function runtimeVersionWith(upgrade) {
-    const projectRoot = await mkdtemp(join(tmpdir(), "houselights-project-"));
-    onTestFinished(() => rm(projectRoot, { recursive: true }));
-    const dependencies = { "react-native": "1", "expo-modules-core": "1", native: "1", plain: "1", ...upgrade };
-    await writeFile(join(projectRoot, "package.json"), JSON.stringify({ dependencies }));
-    for (const [name, version] of Object.entries(dependencies)) {
-      const library = join(projectRoot, "node_modules", name);
-      await mkdir(join(library, name === "native" ? "android" : "lib"), { recursive: true });
-      await writeFile(join(library, "package.json"), JSON.stringify({ version }));
-    }
-    return configure({ config: { version: "2.0.0" }, projectRoot }).runtimeVersion;
+/** Reads the config as a native build does, with no command line around it, in a made-up project. */
+async function configureProject(upgrade) {
+  vi.stubEnv("EXPO_PUBLIC_API_URL", undefined);
+  const projectRoot = await mkdtemp(join(tmpdir(), "houselights-project-"));
+  onTestFinished(() => rm(projectRoot, { recursive: true }));
+  const dependencies = { "react-native": "1", "expo-modules-core": "1", native: "1", plain: "1", ...upgrade };
+  await writeFile(join(projectRoot, "package.json"), JSON.stringify({ dependencies }));
+  await writeFile(join(projectRoot, ".env.local"), "EXPO_PUBLIC_API_URL=https://from-the-file.example");
+  await writeFile(join(projectRoot, "update-certificate.pem"), CERTIFICATE);
+  for (const [name, version] of Object.entries(dependencies)) {
+    const library = join(projectRoot, "node_modules", name);
+    await mkdir(join(library, name === "native" ? "android" : "lib"), { recursive: true });
+    await writeFile(join(library, "package.json"), JSON.stringify({ version }));
   }
+  return configure({ config: { version: "2.0.0" }, projectRoot });
+}
 
-  const before = await runtimeVersionWith({});
-  expect(before).toMatch(/^2\.0\.0-/);
-  expect(await runtimeVersionWith({ plain: "2" })).toBe(before);
-  expect(await runtimeVersionWith({ native: "2" })).not.toBe(before);
+test("a native build finds the server's address and the certificate with no shell settings", async () => {
+  expect((await configureProject()).updates).toMatchObject({
+    url: "https://from-the-file.example/updates/manifest",
+    codeSigningCertificate: "update-certificate.pem",
+  });
+});
+
+test("the runtime version changes with a native library, and not with any other", async () => {
+  const { runtimeVersion } = await configureProject();
+  expect(runtimeVersion).toMatch(/^2\.0\.0-/);
+  expect((await configureProject({ plain: "2" })).runtimeVersion).toBe(runtimeVersion);
+  expect((await configureProject({ native: "2" })).runtimeVersion).not.toBe(runtimeVersion);
 });
