@@ -16,8 +16,6 @@ import {
 import { enrolBoth } from "./matches";
 import { openRoster } from "./teams";
 
-export type { ImportedMatch };
-
 export interface MatchImportReport {
   created: number;
   updated: number;

@@ -12,7 +12,7 @@ import { type StoredMatch, WITH_TEAMS } from "./match-rows";
 
 const OTHER_DAYS_SHOWN = 8;
 
-export interface LeagueMatch extends Match {
+interface LeagueMatch extends Match {
   leagueName: string;
 }
 
