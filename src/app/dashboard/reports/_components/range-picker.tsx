@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ListToolbar } from "@/components/ui/list-controls";
 import { RangePills } from "./range-pills";
 
-const PRESET_DAYS = { Today: 1, "7 days": 7, "30 days": 30, "90 days": 90, Year: 365 };
+const PRESET_DAYS = { "7 days": 7, "30 days": 30, "90 days": 90, "12 months": 365 };
 const BOUNDS = [
   ["from", "From"],
   ["to", "To"],
@@ -20,12 +20,12 @@ export function RangePicker({ range, today }: { range: DateRange; today: string 
         key={range.from + range.to}
         action="/dashboard/reports"
         prefetch={false}
-        className="flex flex-wrap items-center gap-x2 xl:ml-auto"
+        className="flex flex-wrap items-center gap-x2 max-sm:*:w-full xl:ml-auto"
       >
         {BOUNDS.map(([name, label]) => (
           <label
             key={name}
-            className="flex h-10 items-center gap-x2 rounded-r2 bg-bg-neutral-weak px-x3 pointer-coarse:h-11"
+            className="flex h-10 items-center justify-between gap-x2 rounded-r2 bg-bg-neutral-weak px-x3 pointer-coarse:h-11"
           >
             <span className="text-fg-neutral-muted">{label}</span>
             <input type="date" name={name} required defaultValue={range[name]} className="t4-medium" />
