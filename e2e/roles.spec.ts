@@ -1,8 +1,7 @@
 import { STAFF_ROLES } from "@houselights/core/venues/permissions";
-import { readdirSync } from "node:fs";
-import { basename, dirname, sep } from "node:path";
 import { hire } from "@dev/open-venue";
 import { expect, openPage, signIn, test } from "./support/fixtures";
+import { EVERY_PAGE } from "./support/pages";
 
 const MANAGERS = ["owner", "manager"];
 const DESK = [...MANAGERS, "front_desk"];
@@ -39,11 +38,7 @@ const ADMITTED = {
 
 const FIRST_PAGES = { front_desk: "/dashboard/desk", scorer: "/dashboard/scoring" };
 
-const PAGES = readdirSync("src/app", { recursive: true })
-  .filter((file) => basename(file) === "page.tsx")
-  .map((file) => `/${dirname(file).replaceAll(sep, "/")}`.replace(/\/\(.*?\)/g, ""))
-  .filter((page) => page.startsWith("/dashboard"))
-  .sort();
+const PAGES = EVERY_PAGE.filter((page) => page.startsWith("/dashboard"));
 
 /** Makes something for each page with an id to show, and returns the function that puts its id into an address. */
 async function furnish({ api, addGuest }) {

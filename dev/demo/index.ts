@@ -34,7 +34,8 @@ async function openDemoVenue(login: (typeof logins.venues)[number], index: numbe
   return owner;
 }
 
-async function furnish(demo: Demo): Promise<void> {
+/** Fills a new venue with staff, guests, a kitchen, leagues and four weeks of history. */
+export async function furnish(demo: Demo): Promise<void> {
   await setLogo(demo.owner, { file: new File([await readFile(new URL("logo.svg", import.meta.url))], "logo.svg") });
   for (const seed of [seedStaff, seedGuests, seedDoor, seedKitchen, seedLeagues]) {
     await seed(demo);
