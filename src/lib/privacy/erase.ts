@@ -33,14 +33,14 @@ export function eraseGuest(actor: Actor, { id }: ById): Promise<ById> {
     await rejectWaitingReferral(tx, actor, id);
     await tx.rows(sql`DELETE FROM "Registration" WHERE "guestId" = ${id}`);
     // A label is free text, such as "Maya's birthday party".
-    await tx.rows(
-      sql`UPDATE "Entitlement" SET label = initcap(type::text), status = 'expired' WHERE "guestId" = ${id}`,
-    );
+    await tx.rows(sql`
+      UPDATE "Entitlement" SET label = initcap(type::text), status = 'expired', "importDigest" = NULL
+      WHERE "guestId" = ${id}`);
     await tx.rows(sql`
       UPDATE "Guest"
       SET name = ${ERASED_NAME}, "searchName" = '', email = NULL, phone = NULL, "memberNumber" = NULL,
           "qrCode" = ${newQrCode()}, "dateOfBirth" = NULL, "termsAcceptedAt" = NULL, "termsVersion" = NULL,
-          "erasedAt" = ${now()}
+          "importDigest" = NULL, "erasedAt" = ${now()}
       WHERE id = ${id}`);
     return { id };
   });
