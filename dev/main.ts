@@ -7,7 +7,7 @@ import { runCommand } from "../scripts/command";
 import { ensureDatabase } from "./databases";
 import { seedIfEmpty } from "./demo";
 import logins from "./logins.json" with { type: "json" };
-import { devSettings } from "./settings";
+import { devSettings, PUBLIC_DEV_SECRET } from "./settings";
 
 const TABLET_PORT = process.env.TABLET_PORT ?? "8081";
 
@@ -30,7 +30,7 @@ function startBrowserTablet(serverUrl: string): void {
 await runCommand(async () => {
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit());
 
-  const settings = devSettings();
+  const settings = { ...devSettings(), authSecret: process.env.BETTER_AUTH_SECRET ?? PUBLIC_DEV_SECRET };
   await ensureDatabase(settings.databaseUrl);
   startBrowserTablet(settings.appUrl);
   await migrate(settings.databaseUrl);

@@ -20,7 +20,8 @@ const environmentSchema = z.object({
   }),
   BETTER_AUTH_SECRET: z
     .string(STRONG_SECRET)
-    .refine((secret) => secret.length >= 32 && new Set(secret).size >= 10, STRONG_SECRET),
+    .refine((secret) => secret.length >= 32 && new Set(secret).size >= 10, STRONG_SECRET)
+    .refine((secret) => !secret.startsWith("only-for-development"), `That one is public. ${STRONG_SECRET}`),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(16),
