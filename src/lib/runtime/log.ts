@@ -1,17 +1,21 @@
-import { type Logger, pino } from "pino";
+import { type DestinationStream, type Logger, pino } from "pino";
 
-/** Database errors quote the rows that they were given, so only their cause and place are kept. */
-function withoutValues(error: unknown): object {
-  if (!(error instanceof Error)) return { type: typeof error };
-  const lastLine = error.message.trim().split("\n").at(-1) ?? "";
-  return {
-    type: error.name,
-    code: "code" in error ? error.code : undefined,
-    cause: lastLine.replace(/: ["`].*/, ""),
-    stack: error.stack?.split("\n").filter((line) => line.startsWith("    at ")),
-  };
+/** What `pg` and Prisma add to an error. Prisma wraps PostgreSQL's own. */
+interface DatabaseError extends Error {
+  code?: string;
+  constraint?: string;
+  meta?: { driverAdapterError?: Error };
 }
 
-export function createLog(level: string): Logger {
-  return pino({ level, serializers: { error: withoutValues } });
+/** Errors quote the values that they were given, so a message is kept only as far as its first quotation. */
+function withoutValues(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { name, message, stack = "", code, constraint, meta }: DatabaseError = error;
+  const [cause] = (meta?.driverAdapterError?.message ?? message).trim().split(/:? ?["'`(\n]/, 1);
+  const trace = stack.replace(message, "").split("\n");
+  return { type: name, code, constraint, cause, stack: trace.filter((line) => line.startsWith("    at ")) };
+}
+
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: withoutValues } }, destination);
 }
