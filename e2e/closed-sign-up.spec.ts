@@ -21,7 +21,7 @@ async function ownerFromBeforeClosing(server) {
 
 test("closed sign-up turns strangers away and still lets invited staff join", async ({ page, server }) => {
   const owner = await ownerFromBeforeClosing(server);
-  expect((await postToAuth(server, "sign-up/email", newLogin())).status).toBe(400);
+  expect((await postToAuth(server, "sign-up/email", newLogin())).status).toBe(403);
   await page.goto("/sign-up");
   await expect(page.getByRole("heading", { name: "Sign-up is closed" })).toBeVisible();
   await page.getByRole("link", { name: "Sign in" }).click();

@@ -1,12 +1,12 @@
 import { parseInput } from "@houselights/core/common/parse-input";
-import { type Failure, Refusal } from "@houselights/core/common/refusal";
+import type { Failure } from "@houselights/core/common/refusal";
 import type { Permission } from "@houselights/core/venues/permissions";
 import { refresh } from "next/cache";
 import type { z } from "zod";
 import { toFailure } from "@/lib/runtime/failure";
 import { runtime } from "@/lib/runtime/runtime";
 import { authorise } from "@/lib/venues/actor";
-import type { Account, StaffActor } from "@/lib/venues/staff-sessions";
+import { type Account, signedOut, type StaffActor } from "@/lib/venues/staff-sessions";
 import { currentAccount, currentStaff } from "./current-staff";
 
 export type Outcome<Value> = { ok: true; value: Value } | { ok: false; failure: Failure };
@@ -24,7 +24,7 @@ export async function outcomeOf<Value>(work: () => Promise<Value>): Promise<Outc
 }
 
 function signedIn<Caller>(caller: Caller | undefined): Caller {
-  if (!caller) throw new Refusal("unauthorised", "You have been signed out. Sign in and try again.");
+  if (!caller) throw signedOut();
   return caller;
 }
 

@@ -13,9 +13,7 @@ const utcDay = (daysAgo: number): Date => new Date((Math.floor(now().getTime() /
 
 /** The address only counts towards its limit. It isn't kept with the report. */
 export async function takeErrorReport(address: string, report: ErrorReport): Promise<Record<string, never>> {
-  const reports = allowance("errorReports", address);
-  await reports.check();
-  await reports.spend();
+  await allowance("errorReports", address).spend();
 
   const key = { day: utcDay(0), fingerprint: hash("sha1", JSON.stringify(report)) };
   const oneMore = { count: { increment: 1 } };

@@ -29,9 +29,9 @@ async function findMatches(venue: ActingVenue, lookup: Lookup): Promise<PublicGu
 }
 
 export async function lookUpGuests(kiosk: Actor, lookup: Lookup): Promise<List<PublicGuest>> {
-  // Past the limit even a match is refused, or the refusals would show which guesses were right.
-  const misses = allowance("emptyLookups", kiosk.id);
-  const [items] = await Promise.all([findMatches(kiosk.venue, lookup), misses.check()]);
-  if (items.length === 0) await misses.spend();
+  const items = await allowance("emptyLookups", kiosk.id).guess(
+    () => findMatches(kiosk.venue, lookup),
+    (matches) => matches.length === 0,
+  );
   return { items };
 }

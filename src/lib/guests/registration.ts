@@ -46,9 +46,7 @@ export async function registerGuest(kiosk: Actor, registration: Registration): P
   const repeated = await findRegistered(kiosk, id);
   if (repeated) return repeated;
 
-  const registrations = allowance("kioskRegistrations", kiosk.id);
-  await registrations.check();
-  await registrations.spend();
+  await allowance("kioskRegistrations", kiosk.id).spend();
 
   await sqlTransaction(async (tx) => {
     const guest = await findOrAddGuest(tx, kiosk.venue, registration);

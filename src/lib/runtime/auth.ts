@@ -35,6 +35,10 @@ export function createAuth({ appUrl, authSecret, signUpOpen }: AuthSettings, pri
     session: { expiresIn: (14 * DAY) / SECOND },
     // The server limits these routes itself, counting only failures and across all its processes.
     rateLimit: { enabled: false },
+    // Left unset, the check is off wherever NODE_ENV or TEST says that tests are running.
+    advanced: { disableOriginCheck: false },
+    // Otherwise it prints a database error whole, with the values that it quotes.
+    onAPIError: { throw: true },
     telemetry: { enabled: false },
     logger: { level: "error", log: (_level, _message, error: unknown) => log.warn({ error }, "sign-in refused") },
   });

@@ -62,14 +62,13 @@ async function redeem(tx: Transaction, code: string, token: string): Promise<str
 }
 
 export async function redeemPairingCode(address: string, code: string): Promise<{ id: string; token: string }> {
-  const guesses = allowance("wrongPairingCodes", address);
-  await guesses.check();
-
   const token = newSecret("hl_screen");
-  const id = await transaction((tx) => redeem(tx, code, token));
+  const id = await allowance("wrongPairingCodes", address).guess(
+    () => transaction((tx) => redeem(tx, code, token)),
+    (screenId) => !screenId,
+  );
   if (id) return { id, token };
 
-  await guesses.spend();
   throw new Refusal("invalid_pairing_code", PAIRING_CODE_REFUSED);
 }
 

@@ -1,3 +1,4 @@
+import { Refusal } from "@houselights/core/common/refusal";
 import type { StaffRole } from "@houselights/core/venues/permissions";
 import { db, runtime } from "@/lib/runtime/runtime";
 import { prepared, rows } from "@/lib/runtime/sql";
@@ -13,6 +14,10 @@ export interface Account {
 
 export interface StaffActor extends Actor, Account {
   role: StaffRole;
+}
+
+export function signedOut(): Refusal {
+  return new Refusal("unauthorised", "You have been signed out. Sign in and try again.");
 }
 
 export async function authenticateAccount(headers: Headers): Promise<Account | undefined> {

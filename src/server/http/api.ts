@@ -5,8 +5,8 @@ import { except } from "hono/combine";
 import { cors } from "hono/cors";
 import { routePath } from "hono/route";
 import type { Logger } from "pino";
-import proxyAddress from "proxy-addr";
 import { toFailure } from "@/lib/runtime/failure";
+import { callerAddresses } from "./caller-address";
 
 export interface ApiEnv {
   Bindings: HttpBindings;
@@ -18,10 +18,10 @@ export type Api = Hono<ApiEnv>;
 /** An API with no routes yet: what every reply, and every failure, has in common. */
 export function createApi(log: Logger, trustedProxies: string[]): Api {
   const api = new Hono<ApiEnv>();
-  const isTrusted = proxyAddress.compile(trustedProxies);
+  const addressOf = callerAddresses(trustedProxies, log);
 
   api.use(async (context, next) => {
-    context.set("address", () => proxyAddress(context.env.incoming, isTrusted));
+    context.set("address", () => addressOf(context.env.incoming));
     await next();
     // The route's pattern is logged, not its address, whose query can hold a guest's name.
     const { status } = context.res;

@@ -1,9 +1,12 @@
 import { parseInput } from "@houselights/core/common/parse-input";
-import { newAccountSchema, passwordChangeSchema } from "@houselights/core/staff/schemas";
+import { newAccountSchema, passwordChangeSchema, signInSchema } from "@houselights/core/staff/schemas";
 import type { Context } from "hono";
 import { allowance } from "@/lib/runtime/limits";
 import { runtime } from "@/lib/runtime/runtime";
+import { authenticateAccount, signedOut } from "@/lib/venues/staff-sessions";
 import type { Api, ApiEnv } from "./api";
+import { orRefusal } from "./auth-refusals";
+import { guessAsHolder, guessAtSignIn, rememberBrowser } from "./password-guesses";
 import { readJson } from "./request-body";
 
 function passOn({ req }: Context<ApiEnv>, body?: object): Promise<Response> {
@@ -11,30 +14,29 @@ function passOn({ req }: Context<ApiEnv>, body?: object): Promise<Response> {
   return runtime().auth.handler(request);
 }
 
-async function passOnPassword(context: Context<ApiEnv>, body: object): Promise<Response> {
-  const guesses = allowance("wrongPasswords", context.var.address());
-  await guesses.check();
-  const response = await passOn(context, body);
-  if (!response.ok) await guesses.spend();
-  return response;
-}
-
 /** Only these of better-auth's routes are served. */
 export function serveAuth(api: Api): void {
-  api.get("/api/auth/get-session", (context) => passOn(context));
-  api.post("/api/auth/sign-out", (context) => passOn(context, {}));
-  api.post("/api/auth/sign-in/email", async (context) => passOnPassword(context, await readJson(context.env.incoming)));
+  api.get("/api/auth/get-session", (context) => passOn(context).then(orRefusal));
+  api.post("/api/auth/sign-out", (context) => passOn(context, {}).then(orRefusal));
+
+  api.post("/api/auth/sign-in/email", async (context) => {
+    const login = parseInput(signInSchema, await readJson(context.env.incoming));
+    const response = await guessAtSignIn(context, login.email, () => passOn(context, login)).then(orRefusal);
+    return rememberBrowser(login.email, response);
+  });
 
   api.post("/api/auth/change-password", async (context) => {
+    const account = await authenticateAccount(new Headers(context.req.header()));
+    if (!account) throw signedOut();
     const change = parseInput(passwordChangeSchema, await readJson(context.env.incoming));
-    return passOnPassword(context, { ...change, revokeOtherSessions: true });
+    return guessAsHolder(account.email, () => passOn(context, { ...change, revokeOtherSessions: true })).then(
+      orRefusal,
+    );
   });
 
   api.post("/api/auth/sign-up/email", async (context) => {
     const account = parseInput(newAccountSchema, await readJson(context.env.incoming));
-    const signUps = allowance("signUps", context.var.address());
-    await signUps.check();
-    await signUps.spend();
-    return passOn(context, account);
+    await allowance("signUps", context.var.address()).spend();
+    return rememberBrowser(account.email, await passOn(context, account).then(orRefusal));
   });
 }

@@ -6,10 +6,10 @@ import { STAFF_ROLES } from "../venues/permissions";
 export const MAX_PASSWORD_LENGTH = 128;
 
 const roleSchema = z.enum(STAFF_ROLES, "Choose a role.");
-const passwordSchema = z
+const typedPasswordSchema = z
   .string("Enter a password.")
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+const passwordSchema = typedPasswordSchema.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 
 export const newAccountSchema = z.object({
   name: requiredText(80, "Enter your name."),
@@ -17,8 +17,12 @@ export const newAccountSchema = z.object({
   password: passwordSchema,
 });
 
+export const signInSchema = newAccountSchema
+  .pick({ email: true })
+  .extend({ password: typedPasswordSchema.min(1, "Enter your password.") });
+
 export const passwordChangeSchema = z.object({
-  currentPassword: z.string().min(1, "Enter your current password."),
+  currentPassword: typedPasswordSchema.min(1, "Enter your current password."),
   newPassword: passwordSchema,
 });
 
