@@ -30,7 +30,7 @@ export function ActionButton<Input, Value>(props: ActionButtonProps<Input, Value
   if (!confirm) return <Button {...button} busy={busy} onClick={act} />;
   return (
     <>
-      <Button {...button} onClick={() => setAsking(true)} />
+      <Button {...button} aria-haspopup="dialog" onClick={() => setAsking(true)} />
       {asking && (
         <Modal title={confirm.title} description={confirm.description} onClose={() => setAsking(false)}>
           <ButtonRow>

@@ -2,12 +2,13 @@
 
 import { createAttemptIds } from "@houselights/core/common/attempt-ids";
 import { type ReactNode, useId, useState } from "react";
-import { type DefaultValues, type FieldValues, FormProvider, type Path, useForm } from "react-hook-form";
+import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
 import { toast } from "sonner";
 import { v4 as uuid } from "uuid";
 import type { Action } from "@/actions/support/define";
 import { Button, type ButtonProps } from "./button";
 import { Callout } from "./callout";
+import { FormScope } from "./form-scope";
 import { callAction } from "./use-action";
 
 export interface ActionFormProps<Input extends FieldValues, Value> {
@@ -49,7 +50,7 @@ export function ActionForm<Input extends FieldValues, Value>(props: ActionFormPr
   }
 
   return (
-    <FormProvider {...form}>
+    <FormScope form={form}>
       {/* POST keeps a password out of the address if the form is sent before its script has loaded. */}
       <form id={formId} method="post" noValidate onSubmit={form.handleSubmit(submit)} className="flex flex-col gap-x4">
         {children}
@@ -61,6 +62,6 @@ export function ActionForm<Input extends FieldValues, Value>(props: ActionFormPr
           </Button>
         </div>
       </form>
-    </FormProvider>
+    </FormScope>
   );
 }

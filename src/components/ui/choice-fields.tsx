@@ -1,8 +1,8 @@
 "use client";
 
 import type { ComponentProps, ReactNode } from "react";
-import { useController, useFormContext } from "react-hook-form";
 import { FieldNote, type FieldProps, type Option } from "./fields";
+import { useEnclosingForm, useFieldValue } from "./form-context";
 
 type TickProps = ComponentProps<"input"> & { label: ReactNode; hint?: ReactNode };
 
@@ -20,7 +20,7 @@ export function Tick({ label, hint, ...input }: TickProps): ReactNode {
 }
 
 export function CheckboxField({ name, label, hint }: FieldProps): ReactNode {
-  return <Tick label={label} hint={hint} {...useFormContext().register(name)} />;
+  return <Tick label={label} hint={hint} {...useEnclosingForm().register(name)} />;
 }
 
 interface ChoiceFieldProps extends FieldProps {
@@ -30,8 +30,9 @@ interface ChoiceFieldProps extends FieldProps {
 }
 
 export function ChoiceField({ name, label, hint, options, several }: ChoiceFieldProps): ReactNode {
-  const { field, fieldState } = useController({ name });
-  const chosen: string[] = [field.value ?? []].flat();
+  const [choice, setChoice] = useFieldValue<string | string[] | undefined>(name);
+  const problem = useEnclosingForm().problemWith(name);
+  const chosen = [choice ?? []].flat();
   const toggled = (value: string): string[] =>
     chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
@@ -44,12 +45,12 @@ export function ChoiceField({ name, label, hint, options, several }: ChoiceField
             type={several ? "checkbox" : "radio"}
             name={name}
             checked={chosen.includes(value)}
-            onChange={() => field.onChange(several ? toggled(value) : value)}
+            onChange={() => setChoice(several ? toggled(value) : value)}
             {...wording}
           />
         ))}
       </div>
-      <FieldNote problem={fieldState.error?.message} hint={hint} />
+      <FieldNote problem={problem} hint={hint} />
     </fieldset>
   );
 }

@@ -3,10 +3,10 @@
 import { clsx } from "clsx";
 import { ChevronDown } from "lucide-react";
 import { type ComponentProps, type ReactNode, useId } from "react";
-import { type FieldError, get, useFormContext, useFormState } from "react-hook-form";
+import { useEnclosingForm } from "./form-context";
 
 export const CONTROL_STYLES = clsx(
-  "min-h-11 w-full min-w-0 rounded-r2 border border-stroke-neutral-weak bg-bg-layer-default px-x3 t5-regular -outline-offset-1 sm:t4-regular",
+  "min-h-11 w-full min-w-0 rounded-r2 border border-fg-neutral-subtle bg-bg-layer-default px-x3 t5-regular -outline-offset-1 sm:t4-regular",
   "placeholder:text-fg-neutral-subtle disabled:bg-bg-disabled aria-invalid:border-stroke-critical-solid",
 );
 
@@ -20,11 +20,6 @@ interface ControlLinks {
   id: string;
   "aria-invalid": boolean;
   "aria-describedby": string;
-}
-
-export function useFieldProblem(name: string): string | undefined {
-  const error: FieldError | undefined = get(useFormState({ name }).errors, name);
-  return error?.message;
 }
 
 export function FieldNote({ id, problem, hint }: { id?: string; problem?: string; hint?: ReactNode }): ReactNode {
@@ -43,7 +38,7 @@ export function FieldNote({ id, problem, hint }: { id?: string; problem?: string
 export function Labelled(props: FieldProps & { children: (links: ControlLinks) => ReactNode }): ReactNode {
   const { name, label, hint, children } = props;
   const id = useId();
-  const problem = useFieldProblem(name);
+  const problem = useEnclosingForm().problemWith(name);
   return (
     <div className="min-w-0">
       <label htmlFor={id} className="mb-x1_5 block t4-medium">
@@ -64,7 +59,7 @@ const numberOrNull = (typed: unknown): number | null => (typed === "" || typed =
 
 /** With `type="number"` its value is a number, or null when blank. */
 export function TextField({ name, label, hint, ...input }: FieldProps & ComponentProps<"input">): ReactNode {
-  const registered = useFormContext().register(name, input.type === "number" ? { setValueAs: numberOrNull } : {});
+  const registered = useEnclosingForm().register(name, input.type === "number" ? { setValueAs: numberOrNull } : {});
   return (
     <Labelled name={name} label={label} hint={hint}>
       {(links) => <input autoComplete="off" className={CONTROL_STYLES} {...links} {...input} {...registered} />}
@@ -73,7 +68,7 @@ export function TextField({ name, label, hint, ...input }: FieldProps & Componen
 }
 
 export function LongTextField({ name, label, hint, ...area }: FieldProps & ComponentProps<"textarea">): ReactNode {
-  const { register } = useFormContext();
+  const { register } = useEnclosingForm();
   return (
     <Labelled name={name} label={label} hint={hint}>
       {(links) => (
@@ -89,7 +84,7 @@ export interface Option {
 }
 
 export function SelectField({ options, ...field }: FieldProps & { options: Option[] }): ReactNode {
-  const { register, getValues } = useFormContext();
+  const { register, getValues } = useEnclosingForm();
   return (
     <Labelled {...field}>
       {(links) => (

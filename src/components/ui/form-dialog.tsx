@@ -1,35 +1,12 @@
 "use client";
 
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { ActionForm, type ActionFormProps } from "./action-form";
 import { Button, type ButtonProps } from "./button";
-import { Modal, type ModalProps } from "./modal";
+import type { FormModalProps, FormWindow } from "./form-window";
+import { onDemand } from "./on-demand";
 
-type FormModalProps<Input extends FieldValues, Value> = ModalProps & Omit<ActionFormProps<Input, Value>, "onCancel">;
-
-/** A form in a modal, which closes when the form succeeds. */
-export function FormModal<Input extends FieldValues, Value>(props: FormModalProps<Input, Value>): ReactNode {
-  const { title, description, wide, onClose, onDone, ...form } = props;
-  const typedIn = useRef(false);
-
-  function dismiss(): void {
-    if (!typedIn.current || window.confirm("Close without saving what you typed?")) onClose();
-  }
-
-  function finish(value: Value): void {
-    onClose();
-    onDone?.(value);
-  }
-
-  return (
-    <Modal title={title} description={description} wide={wide} onClose={dismiss}>
-      <div onInput={() => (typedIn.current = true)}>
-        <ActionForm {...form} onCancel={onClose} onDone={finish} />
-      </div>
-    </Modal>
-  );
-}
+export const FormModal = onDemand(async () => (await import("./form-window")).FormWindow) as typeof FormWindow;
 
 type FormDialogProps<Input extends FieldValues, Value> = Omit<FormModalProps<Input, Value>, "onClose"> & {
   button: Omit<ButtonProps, "onClick">;
@@ -43,7 +20,7 @@ export function FormDialog<Input extends FieldValues, Value>({
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button {...button} onClick={() => setOpen(true)} />
+      <Button {...button} aria-haspopup="dialog" onClick={() => setOpen(true)} />
       {open && <FormModal {...modal} onClose={() => setOpen(false)} />}
     </>
   );

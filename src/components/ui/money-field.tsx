@@ -2,14 +2,14 @@
 
 import { minorUnitsPerMajor, type Region } from "@houselights/core/venues/formats";
 import { type ReactNode, useState } from "react";
-import { useController } from "react-hook-form";
 import { CONTROL_STYLES, type FieldProps, Labelled } from "./fields";
+import { useFieldValue } from "./form-context";
 
 /** Typed in pounds, held in pence, or whatever the venue's currency has. */
 export function MoneyField({ region, ...labels }: FieldProps & { region: Region }): ReactNode {
-  const { field } = useController({ name: labels.name });
+  const [minor, setMinor] = useFieldValue<number | null>(labels.name);
   const perMajor = minorUnitsPerMajor(region);
-  const [first] = useState(() => (field.value == null ? "" : (field.value / perMajor).toFixed(Math.log10(perMajor))));
+  const [first] = useState(() => (minor == null ? "" : (minor / perMajor).toFixed(Math.log10(perMajor))));
   return (
     <Labelled {...labels} label={`${labels.label} (${region.currency})`}>
       {(links) => (
@@ -20,7 +20,7 @@ export function MoneyField({ region, ...labels }: FieldProps & { region: Region 
           min={0}
           step={1 / perMajor}
           defaultValue={first}
-          onChange={({ target }) => field.onChange(target.value ? Math.round(target.valueAsNumber * perMajor) : null)}
+          onChange={({ target }) => setMinor(target.value ? Math.round(target.valueAsNumber * perMajor) : null)}
           className={CONTROL_STYLES}
           {...links}
         />

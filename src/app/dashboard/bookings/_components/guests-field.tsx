@@ -2,32 +2,32 @@
 
 import type { Guest } from "@houselights/core/guests/schemas";
 import { type ReactNode, useState } from "react";
-import { useController } from "react-hook-form";
 import { Tick } from "@/components/ui/choice-fields";
 import { CONTROL_STYLES, Labelled } from "@/components/ui/fields";
+import { useFieldValue } from "@/components/ui/form-context";
 import { useMatchingGuests } from "@/components/ui/use-matching-guests";
 
 /** Picks one or several guests by searching for each. Those who are ticked stay in view. */
 export function GuestsField(): ReactNode {
-  const { field } = useController({ name: "guestIds" });
+  const [guestIds, setGuestIds] = useFieldValue<string[]>("guestIds");
   const [typed, setTyped] = useState("");
   const [chosen, setChosen] = useState<Guest[]>([]);
   const matches = useMatchingGuests(typed.trim());
-  const offered = matches?.filter(({ id }) => !field.value.includes(id)) ?? [];
+  const offered = matches?.filter(({ id }) => !guestIds.includes(id)) ?? [];
 
   function toggle(guest: Guest): void {
     const next = chosen.includes(guest) ? chosen.filter((other) => other !== guest) : [...chosen, guest];
     setChosen(next);
-    field.onChange(next.map(({ id }) => id));
+    setGuestIds(next.map(({ id }) => id));
   }
 
   return (
     <div className="grid grid-cols-1 gap-x2">
-      <Labelled name={field.name} label="Guests" hint={typed && matches?.length === 0 && "Nobody matches that."}>
+      <Labelled name="guestIds" label="Guests" hint={typed && matches?.length === 0 && "Nobody matches that."}>
         {(links) => (
           <input
             type="search"
-            name={field.name}
+            name="guestIds"
             placeholder="Search, then tick each guest"
             autoComplete="off"
             maxLength={120}

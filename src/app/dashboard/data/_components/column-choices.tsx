@@ -3,9 +3,10 @@ import { MATCH_COLUMNS } from "@houselights/core/imports/match-columns";
 import type { Layout, Mapping } from "@houselights/core/imports/schemas";
 import { clsx } from "clsx";
 import { type ReactNode, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { Callout } from "@/components/ui/callout";
 import { SelectField } from "@/components/ui/fields";
+import { FormScope } from "@/components/ui/form-scope";
 
 interface ColumnChoicesProps extends Pick<Layout, "columns" | "mapping"> {
   forMatches: boolean;
@@ -31,7 +32,7 @@ export function ColumnChoices({ columns, mapping, forMatches, onChange }: Column
   }
 
   return (
-    <FormProvider {...form}>
+    <FormScope form={form}>
       <div onChange={change} className="grid grid-cols-2 items-end gap-x-x4 gap-y-x3 md:grid-cols-3 xl:grid-cols-5">
         {fields.map(([name, { label }]) => (
           <div key={name} className={clsx(name in mapping ? "[&_select]:font-bold" : "text-fg-neutral-muted")}>
@@ -49,6 +50,6 @@ export function ColumnChoices({ columns, mapping, forMatches, onChange }: Column
           </div>
         )}
       </div>
-    </FormProvider>
+    </FormScope>
   );
 }

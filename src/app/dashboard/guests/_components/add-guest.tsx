@@ -1,20 +1,27 @@
 "use client";
 
 import { Plus } from "lucide-react";
-import { lazy, type ReactNode, Suspense, useState } from "react";
-import { Button } from "@/components/ui/button";
-
-// Fetched when first opened, to keep the form's libraries out of the list's script.
-const NewGuestModal = lazy(() => import("./new-guest-modal"));
+import { useRouter } from "next/navigation";
+import type { ReactNode } from "react";
+import { createGuestAction } from "@/actions/guests";
+import { FormDialog } from "@/components/ui/form-dialog";
+import { GuestFields } from "./guest-fields";
 
 export function AddGuest(): ReactNode {
-  const [open, setOpen] = useState(false);
+  const router = useRouter();
   return (
-    <>
-      <Button look="brand" onClick={() => setOpen(true)}>
-        <Plus /> Add a guest
-      </Button>
-      <Suspense>{open && <NewGuestModal onClose={() => setOpen(false)} />}</Suspense>
-    </>
+    <FormDialog
+      button={{ look: "brand", icon: <Plus />, children: "Add a guest" }}
+      title="Add a guest"
+      description="Only the name is needed."
+      action={createGuestAction}
+      withNewId
+      defaults={{ name: "" }}
+      submitLabel="Add guest"
+      done="Guest added"
+      onDone={({ id }) => router.push(`/dashboard/guests/${id}`)}
+    >
+      <GuestFields memberNumberHint="Leave it empty to get a new one." />
+    </FormDialog>
   );
 }

@@ -3,14 +3,13 @@
 import { PLACING_NAMES, TIE_BREAKERS, type TieBreaker } from "@houselights/core/leagues/league-rules";
 import { ArrowUp } from "lucide-react";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { Tick } from "@/components/ui/choice-fields";
 import { FieldNote } from "@/components/ui/fields";
+import { useFieldValue } from "@/components/ui/form-context";
 
 export function TieBreakersField(): ReactNode {
-  const { field } = useController({ name: "tieBreakers" });
-  const chosen: TieBreaker[] = field.value;
+  const [chosen, setChosen] = useFieldValue<TieBreaker[]>("tieBreakers");
   const without = (rule: TieBreaker): TieBreaker[] => chosen.filter((other) => other !== rule);
   return (
     <fieldset className="min-w-0">
@@ -23,7 +22,7 @@ export function TieBreakersField(): ReactNode {
               <Tick
                 label={isUsed ? `${index + 1}. ${PLACING_NAMES[rule]}` : PLACING_NAMES[rule]}
                 checked={isUsed}
-                onChange={() => field.onChange(isUsed ? without(rule) : [...chosen, rule])}
+                onChange={() => setChosen(isUsed ? without(rule) : [...chosen, rule])}
               />
               {isUsed && index > 0 && (
                 <Button
@@ -32,7 +31,7 @@ export function TieBreakersField(): ReactNode {
                   className="absolute inset-y-0 right-1 my-auto"
                   aria-label={`Use ${PLACING_NAMES[rule].toLowerCase()} earlier`}
                   icon={<ArrowUp />}
-                  onClick={() => field.onChange(without(rule).toSpliced(index - 1, 0, rule))}
+                  onClick={() => setChosen(without(rule).toSpliced(index - 1, 0, rule))}
                 />
               )}
             </div>

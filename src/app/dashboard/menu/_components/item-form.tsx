@@ -9,7 +9,9 @@ import { saveMenuItemAction } from "@/actions/menu";
 import { FieldRow, type Option, SelectField, TextField } from "@/components/ui/fields";
 import { FormDialog } from "@/components/ui/form-dialog";
 import { MoneyField } from "@/components/ui/money-field";
-import { OptionGroupsField } from "./option-groups-field";
+import { onDemand } from "@/components/ui/on-demand";
+
+const OptionGroupsField = onDemand(async () => (await import("./option-groups-field")).OptionGroupsField);
 
 export interface MenuSetting {
   stations: Station[];

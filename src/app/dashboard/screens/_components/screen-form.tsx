@@ -3,12 +3,12 @@
 import type { Screen } from "@houselights/core/screens/schemas";
 import { SCREEN_ROLE_NAMES, type ScreenRole } from "@houselights/core/venues/permissions";
 import { type ReactNode, useState } from "react";
-import { useWatch } from "react-hook-form";
 import { changeScreenAction } from "@/actions/screens";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { CheckboxField, ChoiceField } from "@/components/ui/choice-fields";
 import { type Option, SelectField, TextField } from "@/components/ui/fields";
+import { useFieldValue } from "@/components/ui/form-context";
 import { FormModal } from "@/components/ui/form-dialog";
 import { TextLink } from "@/components/ui/link";
 import type { AssignmentChoices } from "@/lib/screens/screens";
@@ -27,7 +27,7 @@ const ROLE_OPTIONS = [
 const toOption = ({ id, name }: { id: string; name: string }): Option => ({ value: id, label: name });
 
 function AssignmentField({ stations, leagues }: AssignmentChoices): ReactNode {
-  const role: ScreenRole = useWatch({ name: "role" });
+  const [role] = useFieldValue<ScreenRole>("role");
   if (role === "kitchen") {
     return stations.length > 0 ? (
       <SelectField name="stationId" label="Station" options={stations.map(toOption)} />

@@ -4,16 +4,16 @@ import { counted } from "@houselights/core/common/wording";
 import { DEFAULT_THRESHOLDS } from "@houselights/core/kitchen/ticket-state";
 import { Plus } from "lucide-react";
 import { type ReactNode, useState } from "react";
-import { useController } from "react-hook-form";
 import { changeStationAction, clearStationAction, createStationAction, removeStationAction } from "@/actions/stations";
 import { ActionButton } from "@/components/ui/action-button";
 import { CONTROL_STYLES, type FieldProps, FieldRow, Labelled, TextField } from "@/components/ui/fields";
+import { useFieldValue } from "@/components/ui/form-context";
 import { FormDialog } from "@/components/ui/form-dialog";
 import type { StationLoad } from "@/lib/kitchen/station-loads";
 
 /** Typed in minutes, held in seconds. */
 function MinutesField(labels: FieldProps): ReactNode {
-  const { value: seconds, onChange: setSeconds } = useController({ name: labels.name }).field;
+  const [seconds, setSeconds] = useFieldValue<number>(labels.name);
   const [typed, setTyped] = useState(String(Number((seconds / 60).toFixed(2))));
 
   function type(minutes: string): void {

@@ -7,7 +7,7 @@ import { type ReactNode, type SyntheticEvent, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Tick } from "@/components/ui/choice-fields";
 import { CONTROL_STYLES } from "@/components/ui/fields";
-import { Modal } from "@/components/ui/modal";
+import { ModalWindow } from "@/components/ui/modal-window";
 import type { BasketLine } from "./basket";
 import { Stepper } from "./stepper";
 
@@ -38,7 +38,7 @@ export function LineModal({ first, isNew, region, onSave, onClose }: LineModalPr
   }
 
   return (
-    <Modal title={item.name} onClose={onClose}>
+    <ModalWindow title={item.name} onClose={onClose}>
       <form onSubmit={save} className="grid grid-cols-1 gap-x4">
         {item.optionGroups.map(({ name: group, pick, options }, place) => (
           <fieldset key={group} className="grid min-w-0 grid-cols-2 gap-x2">
@@ -72,6 +72,6 @@ export function LineModal({ first, isNew, region, onSave, onClose }: LineModalPr
           </Button>
         </div>
       </form>
-    </Modal>
+    </ModalWindow>
   );
 }
