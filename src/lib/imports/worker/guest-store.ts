@@ -93,6 +93,8 @@ export async function storeGuestWrites(client: Client, job: Job, writes: GuestWr
   }
 
   await inBatches(newGuests, insertGuests);
+  // With statistics from before these guests, PostgreSQL can scan a whole index to find each plan's holder.
+  if (newGuests.length > BATCH_SIZE) await client.query(`ANALYZE "Guest" (id)`);
   await inBatches(newPlans, insertPlans);
   // These locks last until the commit, so they are taken last, and in id order as everywhere else.
   await inBatches(
