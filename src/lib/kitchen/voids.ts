@@ -5,6 +5,7 @@ import { applyVoids, orderOf } from "@houselights/core/kitchen/orders";
 import type { Ticket, TicketItem } from "@houselights/core/kitchen/ticket-schemas";
 import { type Sql, sql, sqlTransaction } from "@/lib/runtime/sql";
 import type { Actor } from "@/lib/venues/actor";
+import { readKitchenOrder } from "./open-orders";
 import { changeTickets } from "./ticket-rows";
 
 function voidOn({ venue }: Actor, which: Sql, voidsFor: (ticket: Ticket) => ItemVoid[]): Promise<Ticket[]> {
@@ -20,6 +21,9 @@ export async function voidTicketItem(actor: Actor, request: ItemVoid): Promise<T
 }
 
 export async function voidOrderItems(actor: Actor, { id, items }: OrderVoids): Promise<KitchenOrder> {
+  const { tickets } = await readKitchenOrder(actor, { id });
+  const onOrder = tickets.flatMap((ticket) => ticket.items.map((item) => item.id));
+  if (!items.every((item) => onOrder.includes(item.id))) throw notFound("ticket item");
   return orderOf(await voidOn(actor, sql`t."orderId" = ${id}`, () => items));
 }
 
