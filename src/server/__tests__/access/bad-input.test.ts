@@ -1,0 +1,47 @@
+import fc from "fast-check";
+import { expect } from "vitest";
+import { DECLARED_ROUTES } from "./declared-routes";
+import { spoiled } from "./odd-values";
+import { noFields, TABLE } from "./table";
+import { test } from "./world";
+
+const RUNS = { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.ODD_INPUTS ?? 15), endOnFailure: true };
+
+const MALFORMED_BODIES = ["{", "[]", "null", '"text"', "a=1", "[".repeat(100_000), new Uint8Array([0xff, 0xfe, 0])];
+const TAKING_FIELDS = TABLE.filter(({ input }) => input !== noFields);
+const TAKING_A_BODY = TABLE.filter(
+  ({ name }) => /^(POST|PATCH|DELETE) /.test(name) && !/dashboard|sign-out/.test(name),
+);
+
+test.for(TAKING_FIELDS)(
+  "$name takes an odd value or refuses it clearly",
+  async ({ name, allowed, input }, { world }) => {
+    const { callers, ids, secrets } = world.ours;
+    const optional = Object.keys(DECLARED_ROUTES.get(name)?.input.shape ?? {}).map((field) => [field, undefined]);
+    const good = { ...Object.fromEntries(optional), ...input(ids, secrets) };
+
+    await fc.assert(
+      fc.asyncProperty(spoiled(good), async (odd) => {
+        const { status, body } = await world.send(name, callers[allowed[0]], odd);
+        if ([200, 204, "ignored"].includes(status)) return world.reset();
+        // A 401 makes a tablet wipe itself, so only a wrong password may get one.
+        expect(status).toBeOneOf([400, 404, 409, ...(name.includes("sign-in") ? [401] : [])]);
+        expect(body.error).toMatchObject({ code: expect.any(String), message: expect.stringMatching(/^.{10,2000}$/s) });
+      }),
+      RUNS,
+    );
+  },
+);
+
+test.for(TAKING_A_BODY)(
+  "$name refuses a body that is malformed or too large",
+  async ({ name, allowed, input }, { world }) => {
+    const { callers, ids, secrets } = world.ours;
+    const good = input(ids, secrets);
+    const codeFor = async (rawBody) =>
+      (await world.send(name, callers[allowed[0]], { ...good, rawBody })).body.error?.code;
+
+    for (const body of MALFORMED_BODIES) expect(await codeFor(body)).toBe("invalid_input");
+    if (!good.file) expect(await codeFor(JSON.stringify(good).padEnd(256 * 1024 + 1))).toBe("too_large");
+  },
+);
