@@ -1,6 +1,36 @@
 import { SECOND } from "@houselights/core/common/time";
-import { Pool } from "pg";
+import type { Socket } from "node:net";
+import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
+
+/** PostgreSQL ends a transaction that says nothing for this long, which frees the locks of a server that has died. */
+export const ABANDONED_AFTER = 5 * SECOND;
+/** Longer, so that a statement which waits for such a lock gets it. */
+const STATEMENT_LIMIT = 8 * SECOND;
+/** Longer again: a database that is there has answered by now, if only to refuse. */
+const SILENCE_LIMIT = 10 * SECOND;
+
+const socketOf = (client: PoolClient): Socket => client.connection.stream as Socket;
+
+/** pg's own `query_timeout` leaves the connection open, and Prisma would put it back in the pool in mid-transaction. */
+function closeSilentConnections(pool: Pool): void {
+  const idle = new Set<PoolClient>();
+  pool.on("acquire", (client) => {
+    idle.delete(client);
+    socketOf(client).setTimeout(SILENCE_LIMIT);
+  });
+  pool.on("release", (_error, client) => {
+    idle.add(client);
+    socketOf(client).setTimeout(0);
+  });
+  pool.on("remove", (client) => idle.delete(client));
+  pool.on("connect", (client) =>
+    socketOf(client).on("timeout", () => {
+      // The idle ones have most likely gone the same way, and each would cost a request to find out.
+      for (const each of [client, ...idle]) socketOf(each).destroy(new Error("The database has gone silent."));
+    }),
+  );
+}
 
 export function openPool(connectionString: string, max: number, log: Logger): Pool {
   const pool = new Pool({
@@ -8,6 +38,8 @@ export function openPool(connectionString: string, max: number, log: Logger): Po
     max,
     // Prisma's adapter misreads timestamptz in any other zone. Compiling a report's query costs more than it saves.
     options: "-c TimeZone=UTC -c jit=off",
+    idle_in_transaction_session_timeout: ABANDONED_AFTER,
+    statement_timeout: STATEMENT_LIMIT,
     connectionTimeoutMillis: 5 * SECOND,
     idleTimeoutMillis: 60 * SECOND,
     keepAlive: true,
@@ -15,5 +47,6 @@ export function openPool(connectionString: string, max: number, log: Logger): Po
   // Unheard, the error of a connection that breaks, whether idle or in use, would end the process.
   pool.on("connect", (client) => client.on("error", (error) => log.warn({ error }, "database connection lost")));
   pool.on("error", () => undefined);
+  closeSilentConnections(pool);
   return pool;
 }

@@ -49,6 +49,8 @@ export function publishRelease(
     gzipped: new Uint8Array(gzipSync(bytes)),
   }));
   return transaction(async (tx) => {
+    // Sending megabytes from an operator's machine can take longer than any request may.
+    await tx.db.$executeRaw`SET LOCAL statement_timeout = 0`;
     await tx.db.releaseAsset.createMany({ data: assets, skipDuplicates: true });
     return addRelease(tx, sign, {
       runtimeVersion: appConfig.runtimeVersion,

@@ -1,5 +1,5 @@
 import { Refusal } from "@houselights/core/common/refusal";
-import { SECOND } from "@houselights/core/common/time";
+import { MINUTE, SECOND } from "@houselights/core/common/time";
 import { quoted } from "@houselights/core/imports/cells";
 import { describeGuest, describeMatch, forecastOf } from "@houselights/core/imports/forecast";
 import { type GuestLine, readGuestLines } from "@houselights/core/imports/guest-cells";
@@ -15,6 +15,7 @@ import { MAX_MATCHES } from "@houselights/core/leagues/league-rules";
 import { Client, DatabaseError } from "pg";
 import { checkRows } from "@/lib/leagues/import-rows";
 import { tooManyMatches } from "@/lib/leagues/match-rows";
+import { ABANDONED_AFTER } from "@/lib/runtime/pool";
 import { sql } from "@/lib/runtime/sql";
 import { readHoldings, storeGuestWrites } from "./guest-store";
 import { type GuestWrites, listGuestWrites } from "./guest-writes";
@@ -53,7 +54,12 @@ function settled<Row>({ layout, read }: ReadFile<Row>): Sifted<Row> {
 
 /** Closing the connection, as the end of this process also does, undoes whatever wasn't committed. */
 async function inTransaction<Result>(job: Job, work: (client: Client) => Promise<Result>): Promise<Result> {
-  const client = new Client({ connectionString: job.databaseUrl, connectionTimeoutMillis: 5 * SECOND });
+  const client = new Client({
+    connectionString: job.databaseUrl,
+    connectionTimeoutMillis: 5 * SECOND,
+    // Long enough to compare the largest file, which is done between two statements.
+    idle_in_transaction_session_timeout: 2 * MINUTE,
+  });
   // A broken connection also fails the statement under way, or the next one.
   client.on("error", () => undefined);
   await client.connect();
@@ -102,6 +108,8 @@ export const TASKS: { [Name in Task]: (job: Job, report: Report) => Promise<Answ
       // A venue's imports take turns, so a file that is sent twice finds its own guests the second time.
       await client.query(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`import ${job.venue.id}`}, 0))`);
       const { problems, ...writes } = await compare(client, job, read);
+      // Guests are locked from here on, and mustn't be left so if this machine dies.
+      await client.query(`SET LOCAL idle_in_transaction_session_timeout = ${ABANDONED_AFTER}`);
       await storeGuestWrites(client, job, writes, report);
       return { ...writes.counts, problems };
     });
