@@ -23,7 +23,8 @@ export function createCheckingIn(stage: Stage, { device, activity, newId, play }
   const unanswered = new Map<string, { id: string; at: number }>();
 
   function attemptIdFor(guest: PublicGuest): string {
-    const now = device.clock.now();
+    // Unlike the time of day, this doesn't jump when the tablet's clock is put right.
+    const now = performance.now();
     unanswered.forEach(({ at }, guestId) => now - at > REFERRAL_LIFETIME && unanswered.delete(guestId));
     const attempt = unanswered.get(guest.id) ?? { id: newId(), at: now };
     unanswered.set(guest.id, attempt);

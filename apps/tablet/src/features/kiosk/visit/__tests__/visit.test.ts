@@ -1,4 +1,4 @@
-import { SECOND } from "@houselights/core/common/time";
+import { HOUR, SECOND } from "@houselights/core/common/time";
 import { beforeEach, expect, test, vi } from "vitest";
 import { createHeadlessTablet } from "@dev/testing/headless-tablet";
 import { createShowingFilter } from "~/features/scanner/showings";
@@ -105,6 +105,15 @@ test("a guest who tries again after a lost reply repeats their attempt, and afte
 
   const [lost, repeated, next] = sentIds("/checkins");
   expect([repeated === lost, next === lost]).toEqual([true, false]);
+});
+
+test("an attempt is still repeated if the tablet's clock jumps in between", async () => {
+  await visit.checkIn(MAYA);
+  vi.setSystemTime(Date.now() + HOUR);
+  await showResult("done");
+
+  const [lost, repeated] = sentIds("/checkins");
+  expect(repeated).toBe(lost);
 });
 
 test("a form keeps its id while it is unchanged and the same guest's", async () => {
