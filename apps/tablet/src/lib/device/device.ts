@@ -58,10 +58,12 @@ export function createDevice({ serverUrl, secrets, cache, localNow = (): number 
     link.open();
   }
 
-  function adopt(received: DeviceConfig): void {
+  /** A reply that is older than what was held before asking isn't late: the server has gone back to a backup. */
+  function adopt(received: DeviceConfig, heldWhenAsked?: DeviceConfig): void {
     const held = store.getState().config;
     if (held?.deviceId !== received.deviceId) return;
-    const config = received.configVersion > held.configVersion ? received : held;
+    const wentBack = received.configVersion < (heldWhenAsked?.configVersion ?? 0);
+    const config = wentBack || received.configVersion > held.configVersion ? received : held;
     if (config !== held) store.setState({ phase: "paired", config });
     void storage.saveConfig({ config, clockOffset: clock.offset });
   }
@@ -69,10 +71,11 @@ export function createDevice({ serverUrl, secrets, cache, localNow = (): number 
   link.socket.on("config", adopt);
   link.onSync(async () => {
     const setClock = clock.startReading();
+    const heldWhenAsked = store.getState().config;
     const reply = await api<DeviceConfig>("get", "/config");
     if (!reply.ok) return;
     setClock(reply.value.serverTime);
-    adopt(reply.value);
+    adopt(reply.value, heldWhenAsked);
   });
 
   return {

@@ -69,6 +69,7 @@ export function createTicketFeed({ device, cache }: TabletCore, isAwaited: (tick
     if (!store.getState().stationId) return;
     const current = new Set<string>();
     requests.push(current);
+    const versionsWhenAsked = new Map(held().map(({ id, version }) => [id, version]));
     const reply = await device.api<List<Ticket>>("get", "/tickets");
     const place = requests.indexOf(current);
     if (place < 0) return;
@@ -78,7 +79,11 @@ export function createTicketFeed({ device, cache }: TabletCore, isAwaited: (tick
     requests = requests.slice(place + 1);
     const snapshot = reply.value.items.filter(isHere);
     snapshot.forEach(({ id }) => current.add(id));
-    const kept = held().filter(({ id }) => current.has(id) || isAwaited(id));
+    // A ticket that is older than it was before asking isn't late: the server has gone back to a backup.
+    const wentBack = snapshot
+      .filter(({ id, version }) => version < (versionsWhenAsked.get(id) ?? 0))
+      .map(({ id }) => id);
+    const kept = held().filter(({ id }) => (current.has(id) || isAwaited(id)) && !wentBack.includes(id));
     await hold(merge(kept, snapshot));
   }
 
