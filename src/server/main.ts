@@ -1,19 +1,9 @@
-import { runtime } from "@/lib/runtime/runtime";
-import { createServer } from "./create-server";
 import { prepareDashboard } from "./dashboard";
+import { serve } from "./serve";
 import { readSettings } from "./settings";
 
 try {
-  const settings = readSettings(process.env);
-  const server = await createServer(settings, { dashboard: await prepareDashboard("built") });
-  runtime().log.info({ host: settings.host, port: server.port }, "listening");
-
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => {
-      runtime().log.info({ signal }, "shutting down");
-      void server.close().then(() => process.exit());
-    });
-  }
+  await serve(readSettings(process.env), { dashboard: await prepareDashboard("built") });
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
