@@ -11,7 +11,6 @@ import { ButtonLink } from "@/components/ui/button";
 import { PageHeading } from "@/components/ui/page-heading";
 import { readSetUpProgress } from "@/lib/reports/set-up";
 import { now } from "@/lib/runtime/runtime";
-import { RefreshEvery } from "./_home/refresh-every";
 import { SetUpChecklist } from "./_home/set-up-checklist";
 import { TodayOverview } from "./_home/today-overview";
 
@@ -27,7 +26,6 @@ export default async function HomePage(): Promise<ReactNode> {
   return (
     <>
       <RefreshOn topics={["arrivals", "tickets", "screens"]} />
-      <RefreshEvery seconds={30} />
       {progress.opened ? (
         <PageHeading title="Today" description={`${today} at ${venue.name}`}>
           <ButtonLink href="/dashboard/reports">See reports</ButtonLink>

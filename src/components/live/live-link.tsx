@@ -7,10 +7,14 @@ import { WifiOff } from "lucide-react";
 import { type ReactNode, useEffect, useState } from "react";
 import { io, type Socket } from "socket.io-client";
 import { announceChange, RefreshOn } from "./live-topics";
+import { retryPageReads } from "./page-reads";
+import { useCatchingUp } from "./use-catching-up";
 
-/** Holds the dashboard's one socket, and says so while it is down. */
+/** Holds the dashboard's one socket, and says so while it or the server is down. */
 export function LiveLink(): ReactNode {
   const [isDown, setDown] = useState(false);
+  const isHealthy = useCatchingUp();
+  useEffect(() => retryPageReads(), []);
 
   useEffect(() => {
     const socket: Socket<ServerToStaffEvents> = io(STAFF_NAMESPACE, { transports: ["websocket"], timeout: 5 * SECOND });
@@ -34,7 +38,7 @@ export function LiveLink(): ReactNode {
   return (
     <div role="status">
       <RefreshOn topics={[]} />
-      {isDown && (
+      {(isDown || !isHealthy) && (
         <p className="flex items-center justify-center gap-x2 bg-bg-warning-weak px-x4 py-x2 t4-medium text-fg-warning-contrast">
           <WifiOff className="size-4 shrink-0" />
           Reconnecting. This page may be out of date.
