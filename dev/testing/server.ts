@@ -12,9 +12,14 @@ export interface TestServer extends RunningServer {
   clock: MovableClock;
 }
 
-export async function createTestDatabase(): Promise<string> {
+export async function createEmptyDatabase(): Promise<string> {
   const url = siblingDatabaseUrl(`houselights_test_${randomBytes(6).toString("hex")}`);
   await ensureDatabase(url);
+  return url;
+}
+
+export async function createTestDatabase(): Promise<string> {
+  const url = await createEmptyDatabase();
   await migrate(url);
   return url;
 }

@@ -6,6 +6,8 @@ import type { Settings } from "./settings";
 export async function serve(settings: Settings, parts: ServerParts): Promise<void> {
   const server = await createServer(settings, parts);
   runtime().log.info({ host: settings.host, port: server.port }, "listening");
+  // A server that is restarted often would never reach an hourly chore.
+  void server.runChores();
 
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.once(signal, () => {

@@ -2,6 +2,7 @@ import { DAY } from "@houselights/core/common/time";
 import { expireErrorReports } from "@/lib/diagnostics/error-reports";
 import { db, now } from "@/lib/runtime/runtime";
 import { rows, sql } from "@/lib/runtime/sql";
+import { expireReleases } from "@/lib/updates/expiry";
 
 /** Removes what was only needed for a while. */
 export async function pruneExpired(): Promise<void> {
@@ -15,4 +16,5 @@ export async function pruneExpired(): Promise<void> {
   await db().registration.deleteMany({ where: { createdAt: beforeYesterday } });
   await expireErrorReports();
   await rows(sql`DELETE FROM rate_limits WHERE expire < ${beforeYesterday.lt.getTime()}`);
+  await expireReleases();
 }
