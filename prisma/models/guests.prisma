@@ -35,6 +35,7 @@ model Guest {
   orders        CounterOrder[]
   friendships   OrderFriend[]
   registrations Registration[]
+  formerly      FormerIdentity[]
 
   @@unique([venueId, qrCode])
   @@index([venueId, searchName, id])

@@ -32,6 +32,7 @@ export function eraseGuest(actor: Actor, { id }: ById): Promise<ById> {
     await leaveOrders(tx, actor.venue.id, guest);
     await rejectWaitingReferral(tx, actor, id);
     await tx.rows(sql`DELETE FROM "Registration" WHERE "guestId" = ${id}`);
+    await tx.rows(sql`DELETE FROM "FormerIdentity" WHERE "guestId" = ${id}`);
     // A label is free text, such as "Maya's birthday party".
     await tx.rows(sql`
       UPDATE "Entitlement" SET label = initcap(type::text), status = 'expired', "importDigest" = NULL

@@ -1,7 +1,7 @@
 import type { ById } from "@houselights/core/common/schemas";
 import type { Entitlement } from "@houselights/core/guests/entitlement-schemas";
 import type { Guest } from "@houselights/core/guests/schemas";
-import type { CheckIn, CounterOrder } from "@/generated/prisma/client";
+import type { CheckIn, CounterOrder, FormerIdentity } from "@/generated/prisma/client";
 import { readGuest } from "@/lib/guests/guests";
 import { db, now } from "@/lib/runtime/runtime";
 import { rows, sql } from "@/lib/runtime/sql";
@@ -19,6 +19,7 @@ export interface GuestFile {
   venue: string;
   exportedAt: Date;
   guest: Guest;
+  mergedRecords: FormerIdentity[];
   acceptedTerms: string | null;
   entitlements: Entitlement[];
   checkIns: (Visit & { screen: string | null })[];
@@ -29,7 +30,8 @@ export interface GuestFile {
 export async function readGuestFile(actor: Actor, { id }: ById): Promise<GuestFile> {
   const { venue } = actor;
   const { entitlements, ...guest } = await readGuest(actor, { id });
-  const [terms, checkIns, orders, mentions] = await Promise.all([
+  const [mergedRecords, terms, checkIns, orders, mentions] = await Promise.all([
+    db().formerIdentity.findMany({ where: { guestId: id } }),
     db().terms.findFirst({ where: { venueId: venue.id, version: guest.termsVersion ?? 0 } }),
     rows<GuestFile["checkIns"][number]>(sql`
       SELECT c."createdAt", c.status, c.reason, c."entitlementId", c."spentVisit", c."decidedAt", c."undoneAt",
@@ -46,6 +48,7 @@ export async function readGuestFile(actor: Actor, { id }: ById): Promise<GuestFi
     venue: venue.name,
     exportedAt: now(),
     guest,
+    mergedRecords,
     acceptedTerms: terms?.body ?? null,
     entitlements,
     checkIns,

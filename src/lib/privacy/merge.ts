@@ -12,7 +12,14 @@ import { holdGuests, rejectWaitingReferral } from "./holding";
 import { findMentions, isAbout } from "./mentions";
 
 /** Every table with a "guestId". One that is missing here would lose its rows along with the duplicate. */
-export const TABLES_LINKED_TO_GUESTS = ["CheckIn", "CounterOrder", "Entitlement", "OrderFriend", "Registration"];
+export const TABLES_LINKED_TO_GUESTS = [
+  "CheckIn",
+  "CounterOrder",
+  "Entitlement",
+  "FormerIdentity",
+  "OrderFriend",
+  "Registration",
+];
 
 /** Other guests with the same name, email or phone. */
 export async function listLookalikes({ venue }: Actor, { id, name, email, phone }: Guest): Promise<Guest[]> {
@@ -49,7 +56,10 @@ export function mergeGuests(actor: Actor, { id, duplicateId }: GuestMerge): Prom
       await tx.rows(sql`UPDATE "${raw(table)}" SET "guestId" = ${id} WHERE "guestId" = ${duplicateId}`);
     }
 
-    await tx.rows(sql`DELETE FROM "Guest" WHERE id = ${duplicateId}`);
+    await tx.rows(sql`
+      WITH duplicate AS (DELETE FROM "Guest" WHERE id = ${duplicateId} RETURNING *)
+      INSERT INTO "FormerIdentity" (id, "guestId", name, email, phone, "memberNumber", "qrCode")
+      SELECT id, ${id}, name, email, phone, "memberNumber", "qrCode" FROM duplicate`);
     await tx.rows(sql`
       UPDATE "Guest"
       SET email = ${merged.email}, phone = ${merged.phone}, "memberNumber" = ${merged.memberNumber},

@@ -26,6 +26,9 @@ export interface Person {
 
 type Identity = Partial<Record<keyof ListedDetails, string | null>>;
 
+/** A record that has since been merged into the guest named here. */
+export type FormerIdentity = Identity & { guestId: string };
+
 const numberKey = ({ memberNumber }: Identity): string => memberNumber?.toUpperCase() ?? "";
 const personKey = ({ name }: Identity): string => nameKey(name ?? "").replaceAll("’", "'");
 
@@ -37,20 +40,38 @@ function contactKeys(identity: Identity): string[] {
     .map((contact) => `${name}\n${contact}`);
 }
 
+const namedKeys = (identity: Identity): string[] => [
+  ...contactKeys(identity),
+  `${personKey(identity)}\n${identity.qrCode}`,
+];
+
 class Register {
   private readonly byNumber = new Map<string, Person>();
   private readonly byCode = new Map<string, Person>();
   private readonly byContact = new Map<string, Person[]>();
+  private readonly byFormerKey = new Map<string, Person | undefined>();
   private readonly listedNumbers: Set<string>;
 
-  constructor(guests: KnownGuest[], lines: GuestLine[]) {
+  constructor(guests: KnownGuest[], formerIdentities: FormerIdentity[], lines: GuestLine[]) {
     this.listedNumbers = new Set(lines.map(numberKey).filter(Boolean));
-    for (const known of guests) this.index({ known, details: {}, plans: [] }, known);
+    const byId = new Map(guests.map((known) => [known.id, { known, details: {}, plans: [] }]));
+    byId.forEach((person) => this.index(person, person.known));
+    for (const former of formerIdentities) {
+      for (const key of [numberKey(former), ...namedKeys(former)]) this.byFormerKey.set(key, byId.get(former.guestId));
+    }
   }
 
   /** Adds a row to the person it is about. Where rows differ on a detail, the first stands. */
   enter(line: GuestLine): Person {
-    const person = this.byNumber.get(numberKey(line)) ?? this.findByName(line) ?? { details: {}, plans: [] };
+    const found = this.byNumber.get(numberKey(line)) ?? this.findByName(line);
+    const mergedInto = found ? undefined : this.findMerged(line);
+    if (mergedInto) {
+      // The merge settled the guest's details, so the duplicate's row speaks only of a plan.
+      if (line.plan) mergedInto.plans.push(line.plan);
+      return mergedInto;
+    }
+
+    const person = found ?? { details: {}, plans: [] };
     this.refuseClashes(person, line);
     person.firstRow ??= line.row;
     for (const detail of GUEST_DETAILS) person.details[detail] ??= line[detail];
@@ -84,6 +105,11 @@ class Register {
     return [...found][0];
   }
 
+  private findMerged(line: GuestLine): Person | undefined {
+    const keys = line.memberNumber ? [numberKey(line)] : namedKeys(line);
+    return keys.map((key) => this.byFormerKey.get(key)).find(Boolean);
+  }
+
   private refuseClashes(person: Person, line: GuestLine): void {
     const { known, firstRow, details } = person;
     const { name, memberNumber, qrCode, email, phone } = line;
@@ -110,8 +136,12 @@ class Register {
 }
 
 /** Works out who each row is: by member number, or else by name together with a barcode or contact. */
-export function identifyPeople(lines: GuestLine[], guests: KnownGuest[]): Sifted<Person> {
-  const register = new Register(guests, lines);
+export function identifyPeople(
+  lines: GuestLine[],
+  guests: KnownGuest[],
+  formerIdentities: FormerIdentity[] = [],
+): Sifted<Person> {
+  const register = new Register(guests, formerIdentities, lines);
   // Rows with both a name and a number go first, so that the others find their person wherever they stand.
   const isFull = ({ name, memberNumber }: GuestLine): boolean => Boolean(name && memberNumber);
   const ordered = [...lines.filter(isFull), ...lines.filter((line) => !isFull(line))];

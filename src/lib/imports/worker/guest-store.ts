@@ -1,5 +1,5 @@
 import type { HeldPlan } from "@houselights/core/imports/guest-changes";
-import type { KnownGuest } from "@houselights/core/imports/guest-matching";
+import type { FormerIdentity, KnownGuest } from "@houselights/core/imports/guest-matching";
 import { endOfDate, startOfDate, venueDate } from "@houselights/core/venues/calendar";
 import type { Client } from "pg";
 import { raw, sql } from "@/lib/runtime/sql";
@@ -25,10 +25,12 @@ export async function readHoldings(client: Client, { venue }: Job): Promise<Hold
       (extract(epoch FROM "validFrom") * 1000)::float8 AS "validFrom",
       (extract(epoch FROM "validTo") * 1000)::float8 AS "validTo"
     FROM "Entitlement" e JOIN "Guest" g ON g.id = e."guestId" WHERE g."venueId" = ${venue.id}`);
+  const merged = await client.query<FormerIdentity>(sql`
+    SELECT f.* FROM "FormerIdentity" f JOIN "Guest" g ON g.id = f."guestId" WHERE g."venueId" = ${venue.id}`);
 
   const plansByGuest = new Map(guests.rows.map(({ id }): [string, HeldPlan[]] => [id, []]));
   for (const plan of plans.rows) plansByGuest.get(plan.guestId)?.push(plan);
-  return { guests: guests.rows, plansByGuest };
+  return { guests: guests.rows, formerIdentities: merged.rows, plansByGuest };
 }
 
 async function insertGuests(client: Client, { venue, now }: Job, guests: GuestColumns[]): Promise<void> {

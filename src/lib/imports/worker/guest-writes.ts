@@ -5,7 +5,7 @@ import {
   type DigestedPlan,
   type HeldPlan,
 } from "@houselights/core/imports/guest-changes";
-import type { Digested, KnownGuest, Person } from "@houselights/core/imports/guest-matching";
+import type { Digested, FormerIdentity, KnownGuest, Person } from "@houselights/core/imports/guest-matching";
 import type { ListedPlan } from "@houselights/core/imports/plan-cells";
 import type { ImportCounts } from "@houselights/core/imports/schemas";
 import { randomUUID } from "node:crypto";
@@ -14,6 +14,7 @@ import { nameColumns, newMemberNumber, newQrCode } from "@/lib/guests/guest-rows
 
 export interface Holdings {
   guests: KnownGuest[];
+  formerIdentities: FormerIdentity[];
   plansByGuest: Map<string, HeldPlan[]>;
 }
 

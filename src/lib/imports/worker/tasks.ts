@@ -82,7 +82,7 @@ async function compare(
   read: Sifted<GuestLine>,
 ): Promise<GuestWrites & { problems: Problem[] }> {
   const holdings = await readHoldings(client, job);
-  const people = identifyPeople(read.rows, holdings.guests);
+  const people = identifyPeople(read.rows, holdings.guests, holdings.formerIdentities);
   return { ...listGuestWrites(people.rows, holdings), problems: inRowOrder(read.problems, people.problems) };
 }
 

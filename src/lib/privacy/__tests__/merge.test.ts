@@ -3,6 +3,7 @@ import { expect } from "vitest";
 import { lapsedMembership, pack } from "@dev/demo/cast";
 import { test } from "@dev/testing/fixtures";
 import { createTestVenue } from "@dev/testing/venue";
+import { csv, upload } from "@/lib/imports/__tests__/files";
 import { rows, sql, sqlTransaction } from "@/lib/runtime/sql";
 import { readGuestFile } from "../guest-file";
 import { listLookalikes, mergeGuests, TABLES_LINKED_TO_GUESTS } from "../merge";
@@ -84,3 +85,25 @@ test("only the venue's own guests are suggested or merged", async ({ server, ven
   expect((await listLookalikes(venue.owner, guest)).map(({ name }) => name)).toEqual(["ZOE HART", "Z. Hart"]);
   await expect(mergeGuests(venue.owner, { id: guest.id, duplicateId: stranger.id })).rejects.toThrow("doesn't exist");
 });
+
+test.for(["00417", ""])(
+  "a file that still lists the duplicate, as number '%s', adds nobody and restores no visit",
+  async (number, { venue }) => {
+    const file = csv("Member number,Name,Email,Plan,Visits left", `${number},May Thompson,may@work.example,Pack,5`);
+    const shop = await openShop(venue);
+    await upload(venue, file);
+    const [duplicate] = (await venue.api.get("/guests")).body.items;
+    const kept = await venue.addGuest({ email: "maya@example.com" });
+    await mergeGuests(venue.owner, { id: kept.id, duplicateId: duplicate.id });
+    await shop.checkIn(kept);
+
+    expect((await upload(venue, file)).body).toEqual({ created: 0, updated: 0, unchanged: 1, problems: [] });
+    expect((await venue.api.get("/guests")).body.items).toMatchObject([
+      { name: kept.name, entitlements: [{ visitsLeft: 4 }] },
+    ]);
+
+    expect((await readGuestFile(venue.owner, kept)).mergedRecords).toMatchObject([{ email: "may@work.example" }]);
+    await venue.api.delete(`/guests/${kept.id}`);
+    expect(await rows(sql`SELECT FROM "FormerIdentity" WHERE "guestId" = ${kept.id}`)).toEqual([]);
+  },
+);

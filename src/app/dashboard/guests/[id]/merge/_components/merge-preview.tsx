@@ -46,7 +46,7 @@ export function MergePreview({ kept, duplicate, region }: MergePreviewProps): Re
       <Callout>
         The duplicate&apos;s card will stop working
         {duplicate.memberNumber && kept.memberNumber && `, and so will member number ${duplicate.memberNumber}`}. Keep
-        the record whose card they carry, or that is in a spreadsheet you still import.
+        the record whose card they carry.
       </Callout>
       <ButtonRow>
         <ButtonLink replace href={`/dashboard/guests/${duplicate.id}/merge?duplicate=${kept.id}`}>
