@@ -1,7 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { Keyboard, StyleSheet, TextInput } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 import { FORGETFUL_INPUT } from "~/design/text-box";
+import { onKeyboardPutAway } from "./keyboard-put-away";
 import { createShowingFilter } from "./showings";
 
 interface HandheldScannerProps {
@@ -20,8 +21,7 @@ export function HandheldScanner({ turn, onScan }: HandheldScannerProps): ReactNo
     if (!isOnTop) return undefined;
     const listen = (): void => field.current?.focus();
     listen();
-    const watching = Keyboard.addListener("keyboardDidHide", listen);
-    return () => watching.remove();
+    return onKeyboardPutAway(listen);
   }, [turn, isOnTop]);
 
   return (
@@ -30,7 +30,6 @@ export function HandheldScanner({ turn, onScan }: HandheldScannerProps): ReactNo
       aria-label="Code from a handheld scanner"
       {...FORGETFUL_INPUT}
       autoCapitalize="none"
-      showSoftInputOnFocus={false}
       inputMode="none"
       blurOnSubmit={false}
       onSubmitEditing={({ nativeEvent }) => {

@@ -34,7 +34,8 @@ export function ScannerCard({ title, camera, onScan }: ScannerCardProps): ReactN
             facing="front"
             barcodeScannerSettings={CODES}
             onBarcodeScanned={({ data }) => isNewShowing(data, Date.now()) && latestOnScan.current(data)}
-            onMountError={camera.giveUp}
+            onCameraReady={camera.onStarted}
+            onMountError={camera.onFailed}
             style={StyleSheet.absoluteFill}
           />
         )}

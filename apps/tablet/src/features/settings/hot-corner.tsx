@@ -1,7 +1,7 @@
 import { SECOND } from "@houselights/core/common/time";
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
 import { useStaffAccess, useStaffPlace } from "./use-staff-access";
 
 const HOLD_TIME = 3 * SECOND;
@@ -13,7 +13,9 @@ export function HotCorner(): ReactNode {
 
   // Settings goes on top of the role's route, which keeps its state. Closing it removes its route.
   useEffect(() => {
-    if (isOpen) router.push("/pin");
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    router.push("/pin");
   }, [isOpen]);
 
   if (isOpen) return null;
