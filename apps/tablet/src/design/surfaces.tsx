@@ -1,6 +1,7 @@
 import { Children, type ReactNode, useState } from "react";
-import { KeyboardAvoidingView, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { FieldScroller } from "./field-scroller";
 import { Text } from "./text";
 import { radius, space, usePalette } from "./theme";
 import { RoomContext, useShape } from "./use-shape";
@@ -55,11 +56,7 @@ export function Card({ title, aside, buttons, children }: CardProps): ReactNode 
   const [padding, gap] = isShort ? [space.x5, space.x3] : [space.x8, space.x5];
   return (
     <View style={[styles.card, { backgroundColor: bg.layerDefault }, aside && { flex: isPortrait ? 0.55 : 0.7 }]}>
-      <ScrollView
-        keyboardShouldPersistTaps="always"
-        persistentScrollbar
-        contentContainerStyle={{ flexGrow: 1, padding, gap }}
-      >
+      <FieldScroller style={{ padding, gap }}>
         {title !== undefined && (
           <Text role="heading" kind={isShort ? "heading" : "title"}>
             {title}
@@ -67,7 +64,7 @@ export function Card({ title, aside, buttons, children }: CardProps): ReactNode 
         )}
         {children}
         {buttons && isCramped && <View style={styles.buttons}>{buttons}</View>}
-      </ScrollView>
+      </FieldScroller>
       {buttons && !isCramped && (
         <View style={[styles.buttons, { paddingHorizontal: padding, paddingBottom: padding }]}>{buttons}</View>
       )}

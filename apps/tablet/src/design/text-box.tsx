@@ -1,7 +1,8 @@
-import { type ReactNode, use, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, type Ref, use, useEffect, useRef, useState } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
 import MaskInput, { type MaskInputProps } from "react-native-mask-input";
 import { ActivityContext } from "./activity-sensor";
+import { KeepInViewContext } from "./field-scroller";
 import { Problem } from "./problem";
 import { MAX_TEXT_SCALE, Text } from "./text";
 import { FONTS, radius, space, TOUCH_TARGET, usePalette } from "./theme";
@@ -14,9 +15,12 @@ export const FORGETFUL_INPUT = {
   textContentType: "none",
   importantForAutofill: "no",
   contextMenuHidden: true,
+  // The iPad's bar of Undo and Paste, which shows even for a field that asks for no keyboard.
+  disableKeyboardShortcuts: true,
 } as const;
 
 export interface TextBoxProps extends Omit<MaskInputProps, "onChangeText"> {
+  ref?: Ref<TextInput>;
   label: string;
   onChangeText: (text: string) => void;
   problem?: string;
@@ -37,9 +41,18 @@ export function TextBox({
   const { bg, fg, stroke } = usePalette();
   const reportActivity = use(ActivityContext);
   const [focused, setFocused] = useState(false);
-  const restingBorder = focused ? stroke.neutralContrast : stroke.neutralWeak;
+  const restingBorder = focused ? bg.brandSolid : fg.neutralSubtle;
+
+  const whole = useRef<View>(null);
+  const keepInView = use(KeepInViewContext);
+  useEffect(() => {
+    if (!focused) return undefined;
+    keepInView(whole.current);
+    return (): void => keepInView(null);
+  }, [focused, keepInView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={whole} collapsable={false} style={styles.field}>
       <Text kind="label">{label}</Text>
       <View style={styles.row}>
         <MaskInput

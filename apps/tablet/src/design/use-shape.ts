@@ -6,7 +6,7 @@ export const RoomContext = createContext(Infinity);
 
 export interface Shape {
   isPortrait: boolean;
-  /** A small tablet on its side, where height is scarce. */
+  /** Height is scarce. That comes sooner in portrait, where two cards share it. */
   isShort: boolean;
   /** The keyboard leaves room for little more than the field that is being typed in. */
   isCramped: boolean;
@@ -15,5 +15,6 @@ export interface Shape {
 export function useShape(): Shape {
   const { width, height } = useWindowDimensions();
   const room = Math.min(height, use(RoomContext));
-  return { isPortrait: height > width, isShort: room < 700, isCramped: room < 500 };
+  const isPortrait = height > width;
+  return { isPortrait, isShort: room < (isPortrait ? 1000 : 700), isCramped: room < 500 };
 }

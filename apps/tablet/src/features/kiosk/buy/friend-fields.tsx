@@ -20,6 +20,7 @@ export function FriendFields(): ReactNode {
         <Rows key={id}>
           <FormBox
             name={`friends.${index}.name`}
+            next={`friends.${index}.contact`}
             label={`Friend ${index + 1}: name`}
             autoCapitalize="words"
             autoFocus

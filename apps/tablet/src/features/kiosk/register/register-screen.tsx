@@ -28,10 +28,10 @@ function RegisterForm({ typed: { email = "", phone = "" } }: StepNamed<"register
     <FormProvider {...form}>
       <Panes>
         <Card title="Your details">
-          <FormBox name="name" label="Full name" autoCapitalize="words" />
-          <FormBox name="email" label="Email" keyboardType="email-address" autoCapitalize="none" />
+          <FormBox name="name" next="email" label="Full name" autoCapitalize="words" />
+          <FormBox name="email" next="phone" label="Email" keyboardType="email-address" autoCapitalize="none" />
           <Pair>
-            <FormBox name="phone" label="Phone" {...phoneInput(country)} />
+            <FormBox name="phone" next="dateOfBirth" label="Phone" {...phoneInput(country)} />
             <FormBox
               name="dateOfBirth"
               label="Date of birth (optional)"
