@@ -7,7 +7,6 @@ import { useStore } from "zustand";
 import { Button } from "~/design/button";
 import { Card, NARROW, Page, Panes } from "~/design/surfaces";
 import { Tag } from "~/design/tag";
-import { Text } from "~/design/text";
 import { TextBox } from "~/design/text-box";
 import { TEXT_STYLES } from "~/design/theme";
 import { ScannerCard } from "~/features/scanner/scanner-card";
@@ -16,6 +15,7 @@ import { ProductBanner } from "~/features/venue/venue-banner";
 import { oncePerTablet, useTablet } from "~/lib/tablet";
 import { useLockedSeconds } from "~/lib/use-locked-seconds";
 import { createPairingEntry, type PairingEntry } from "./pairing-entry";
+import { PairingSteps } from "./pairing-steps";
 
 const pairingEntryOf = oncePerTablet(createPairingEntry);
 
@@ -55,9 +55,6 @@ export function PairingScreen(): ReactNode {
         {hasCamera && <ScannerCard title="Scan the code" camera={camera} onScan={entry.submit} />}
         <Card title="Pair this screen">
           <CodeBox entry={entry} />
-          <Text ink="neutralMuted">
-            To get a code, open your Houselights dashboard, go to Screens and choose “Pair a screen”.
-          </Text>
           {!hasCamera && (
             <Tag
               tint="neutral"
@@ -65,6 +62,7 @@ export function PairingScreen(): ReactNode {
               label="The camera is off. Type the code, or allow the camera in this tablet's settings."
             />
           )}
+          <PairingSteps />
         </Card>
       </Panes>
     </Page>

@@ -1,11 +1,12 @@
 import { counted } from "@houselights/core/common/wording";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Unplug from "lucide-react-native/icons/unplug";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { Button } from "~/design/button";
-import { Card } from "~/design/surfaces";
+import { Statement } from "~/design/statement";
+import { Card, GROW } from "~/design/surfaces";
 import { Tag } from "~/design/tag";
-import { Text } from "~/design/text";
 import { flushTaps, kitchenStatusOf } from "~/features/kitchen/kitchen-status";
 import { useConfig, useIsOffline, useTablet } from "~/lib/tablet";
 
@@ -27,13 +28,13 @@ export function UnpairScreen(): ReactNode {
   }
 
   return (
-    <Card
-      title="Unpair this screen?"
-      buttons={<Button look="danger" label="Unpair now" busy={busy} onPress={unpair} />}
-    >
-      <Text ink="neutralMuted">
-        This tablet will forget {venueName}. To use it again, you will need a new code from the dashboard.
-      </Text>
+    <Card buttons={<Button look="danger" label="Unpair now" busy={busy} onPress={unpair} style={GROW} />}>
+      <Statement
+        icon={Unplug}
+        tint="critical"
+        title="Unpair this screen?"
+        detail={`This tablet will forget ${venueName}. To use it again, you will need a new code from the dashboard.`}
+      />
       {queuedTaps > 0 && (
         <Tag
           tint="critical"

@@ -1,9 +1,6 @@
 import { emailSchema, memberNumberSchema, phoneSchema } from "@houselights/core/guests/schemas";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "~/design/button";
-import { OptionRow } from "~/design/option-row";
 import { Card } from "~/design/surfaces";
 import { Tabs } from "~/design/tabs";
 import { TextBox } from "~/design/text-box";
@@ -11,6 +8,7 @@ import { useConfig, useIsOffline } from "~/lib/tablet";
 import { phoneInput } from "../phone-input";
 import { OneMoment, SeeDesk } from "../notices";
 import { useVisit, useVisitState } from "../use-visit";
+import { NewHere } from "./new-here";
 
 const WAYS = [
   { by: "email", label: "Email", prompt: "Your email", schema: emailSchema, keyboardType: "email-address" },
@@ -75,16 +73,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Card title="Check in with your details">
       <LookupForm key={serial} />
-      <View style={styles.newHere}>
-        <OptionRow
-          icon={UserPlus}
-          title="New here?"
-          detail="Register, and buy a visit or a pack."
-          onPress={startRegistering}
-        />
-      </View>
+      <NewHere onPress={startRegistering} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ newHere: { marginTop: "auto" } });

@@ -14,7 +14,8 @@ export function ScrollingItems({ children }: { children: ReactNode }): ReactNode
 
   const inView = room - TOUCH_TARGET;
   const hasMoreBelow = offset + inView < height - 2;
-  const turnPage = (): void => scroller.current?.scrollTo({ y: hasMoreBelow ? offset + inView * 0.8 : 0 });
+  const turnPage = (): void =>
+    scroller.current?.scrollTo({ y: hasMoreBelow ? offset + inView * 0.8 : 0, animated: false });
 
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>

@@ -1,6 +1,6 @@
 import { inkOn } from "@houselights/core/leagues/team-colours";
 import { type ReactNode, useEffect, useState } from "react";
-import { Animated, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from "react-native";
 import { dark } from "~/design/theme";
 import { layout } from "../stage/layout";
 import { Lettering } from "../stage/lettering";
@@ -26,12 +26,14 @@ function Digits({ colour, score, width, height }: ScoreProps): ReactNode {
   );
 }
 
-/** The new score springs up on a flood of the team's colour. */
+/** The new score springs up on a flood of the team's colour, or just appears where motion is reduced. */
 function GoalFlash({ colour, score, width, height }: ScoreProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(0.4));
   useEffect(() => {
     const spring = Animated.spring(scale, { toValue: 1, friction: 5, useNativeDriver: Platform.OS !== "web" });
-    spring.start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      isReduced ? scale.setValue(1) : spring.start(),
+    );
     return spring.stop;
   }, [scale]);
   return (
@@ -62,6 +64,9 @@ export function TeamSide({ name, colour, score, hasJustScored, isBanner, width, 
   const field = isBanner ? plate : { width, height: height - plate.height };
   const nameBox = { width: 0.9 * plate.width, height: 0.86 * plate.height };
   const inPixels = (box: Box): Box => ({ width: box.width * unit, height: box.height * unit });
+  useEffect(() => {
+    if (hasJustScored) AccessibilityInfo.announceForAccessibility(`Goal for ${name}, who now have ${score}.`);
+  }, [hasJustScored, name, score]);
   return (
     <View style={{ flexDirection: isBanner ? "row" : "column-reverse", backgroundColor: dark.bg.layerDefault }}>
       <View style={[layout.centre, inPixels(plate), OUTLINE, { backgroundColor: colour }]}>
