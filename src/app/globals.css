@@ -10,6 +10,11 @@
 }
 
 @layer base {
+  /* Keeps whatever takes the focus out from under the top bar. */
+  html {
+    @apply scroll-pt-20;
+  }
+
   body {
     @apply bg-bg-layer-default t4-regular text-fg-neutral antialiased;
     overflow-wrap: break-word;
@@ -27,5 +32,12 @@
   button:enabled,
   select:enabled {
     cursor: pointer;
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation: none;
+    transition: none;
   }
 }

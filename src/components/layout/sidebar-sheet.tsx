@@ -1,15 +1,20 @@
 "use client";
 
 import { Dialog } from "radix-ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Sidebar, type SidebarProps } from "./sidebar";
 
 export default function SidebarSheet({ onClose, ...sidebar }: SidebarProps & { onClose: () => void }): ReactNode {
+  const [opener] = useState(() => document.activeElement);
   return (
     <Dialog.Root open onOpenChange={onClose}>
       <Dialog.Portal>
         <Dialog.Overlay className="fixed inset-0 z-40 bg-bg-overlay" />
-        <Dialog.Content aria-describedby={undefined} className="fixed inset-y-0 left-0 z-40 shadow-s3">
+        <Dialog.Content
+          aria-describedby={undefined}
+          onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+          className="fixed inset-y-0 left-0 z-40 shadow-s3"
+        >
           <Dialog.Title className="sr-only">Pages</Dialog.Title>
           <Sidebar {...sidebar} onNavigate={onClose} />
         </Dialog.Content>

@@ -8,6 +8,7 @@ import { Link } from "@/components/ui/link";
 import { Mark } from "./mark";
 import { destinationAt, destinationsFor } from "./navigation";
 import { SignOutButton } from "./sign-out-button";
+import { WaitingCount } from "./waiting-count";
 
 export interface SidebarProps {
   viewer: { name: string; role: StaffRole; venueName: string };
@@ -47,12 +48,7 @@ export function Sidebar({ viewer, counts, onNavigate }: SidebarProps & { onNavig
             >
               <Icon className="size-4.5" />
               {label}
-              {Boolean(counts[href]) && (
-                <span className="ml-auto grid h-5 min-w-5 place-items-center rounded-full bg-bg-brand-solid px-x1_5 t2-bold text-fg-neutral-inverted tabular-nums">
-                  {counts[href]}
-                  <span className="sr-only"> waiting</span>
-                </span>
-              )}
+              <WaitingCount count={counts[href]} className="ml-auto" />
             </Link>
           </Fragment>
         ))}

@@ -6,6 +6,7 @@ import { lazy, type ReactNode, Suspense, useEffect, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { destinationAt } from "./navigation";
 import type { SidebarProps } from "./sidebar";
+import { WaitingCount } from "./waiting-count";
 
 // Fetched when first opened, to keep them out of every page's script.
 const Finder = lazy(() => import("./finder"));
@@ -31,11 +32,16 @@ export function TopBar({ viewer, counts }: SidebarProps): ReactNode {
       <Button
         look="plain"
         size="icon"
-        aria-label="Open the list of pages"
-        className="-ml-2 lg:hidden"
+        aria-haspopup="dialog"
+        className="relative -ml-2 lg:hidden"
         onClick={() => setOpen("sidebar")}
       >
         <Menu />
+        <span className="sr-only">Open the list of pages</span>
+        <WaitingCount
+          count={Object.values(counts).reduce((sum, count) => sum + count, 0)}
+          className="absolute -top-1 -right-1"
+        />
       </Button>
       <nav aria-label="Breadcrumb" className="flex min-w-0 grow items-center gap-x1 t4-medium">
         <span className="truncate text-fg-neutral-muted">{here?.group ?? viewer.venueName}</span>
@@ -48,6 +54,7 @@ export function TopBar({ viewer, counts }: SidebarProps): ReactNode {
       </nav>
       <button
         type="button"
+        aria-haspopup="dialog"
         onClick={() => setOpen("finder")}
         className="flex h-9 shrink-0 items-center gap-x2 rounded-r2 bg-bg-neutral-weak px-x3 text-fg-neutral-muted hover:bg-bg-neutral-weak-pressed md:w-64 pointer-coarse:h-11"
       >

@@ -11,7 +11,7 @@ interface GuestLinkProps {
 export function GuestLink({ id, name, needsTerms }: GuestLinkProps): ReactNode {
   if (name === null) return <span className="text-fg-neutral-muted">Erased guest</span>;
   return (
-    <span className="inline-flex flex-wrap items-center gap-x-x2 gap-y-x1">
+    <span className="inline-flex max-w-xs flex-wrap items-center gap-x-x2 gap-y-x1">
       <RowLink href={`/dashboard/guests/${id}`}>{name}</RowLink>
       {needsTerms && <span className="t2-medium text-fg-warning">Terms not accepted</span>}
     </span>

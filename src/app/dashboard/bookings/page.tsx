@@ -63,6 +63,7 @@ export default async function BookingsPage(page: PageInput): Promise<ReactNode> 
               hint="Add one here, or send them from your booking system with an API key."
             />
           }
+          onPhone={["Guest", "Status", "Booking", "Actions"]}
           columns={[
             {
               heading: "Booking",

@@ -44,6 +44,7 @@ export default async function CheckInLogPage(page: PageInput): Promise<ReactNode
               }
             />
           }
+          onPhone={["Guest", "Result", "When", "Actions"]}
           columns={[
             { heading: "When", cell: ({ createdAt }) => formatDateTime(createdAt, staff.venue) },
             ...Object.values(CHECK_IN_COLUMNS),

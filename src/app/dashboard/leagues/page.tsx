@@ -1,6 +1,6 @@
 import { counted } from "@houselights/core/common/wording";
 import { buildTable, type Season } from "@houselights/core/leagues/table";
-import { Trash2, Trophy } from "lucide-react";
+import { Trophy } from "lucide-react";
 import type { Metadata } from "next";
 import type { ReactNode } from "react";
 import { removeLeagueAction } from "@/actions/leagues";
@@ -39,9 +39,7 @@ function DeleteLeague({ season: { league, teams, matches } }: { season: Season }
   const contents = `${counted(teams.length, "team")} and ${counted(matches.length, "match", "matches")}`;
   return (
     <ActionButton
-      look="plain"
-      size="icon"
-      icon={<Trash2 />}
+      size="small"
       aria-label={`Delete ${league.name}`}
       action={removeLeagueAction}
       input={{ id: league.id }}
@@ -51,7 +49,9 @@ function DeleteLeague({ season: { league, teams, matches } }: { season: Season }
         description: `Its ${contents} go with it, and it comes off every scoreboard. This can't be undone.`,
         label: "Delete league",
       }}
-    />
+    >
+      Delete
+    </ActionButton>
   );
 }
 

@@ -72,6 +72,7 @@ export default async function ProductsPage(): Promise<ReactNode> {
                 hint="Add a product, or the kiosk will send walk-ins to the front desk."
               />
             }
+            onPhone={["Product", "Price", "Actions"]}
             columns={columnsWith((product) => (
               <ProductActions product={product} ids={ids} region={region} />
             ))}

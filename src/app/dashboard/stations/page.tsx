@@ -47,6 +47,7 @@ export default async function StationsPage(): Promise<ReactNode> {
           label="Stations"
           rows={stations}
           rowKey={({ id }) => id}
+          onPhone={["Station", "Screens", "Actions"]}
           columns={COLUMNS}
           empty={<EmptyHint icon={ChefHat} title="No stations yet" hint={hint} />}
         />

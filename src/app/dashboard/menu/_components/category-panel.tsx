@@ -50,6 +50,7 @@ export function CategoryPanel({ category, setting }: { category: MenuCategory; s
         rows={category.items}
         rowKey={({ id }) => id}
         empty={<p className="px-x5 pb-x5 text-fg-neutral-muted">Add an item, and this category appears on the till.</p>}
+        onPhone={["Item", "Price", "Actions"]}
         columns={[
           { heading: "Item", cell: (item) => <ItemName {...item} /> },
           {

@@ -30,7 +30,7 @@ export function ProductActions({ product, ids, region }: ProductActionsProps): R
           size="small"
           look="plain"
           aria-label={`Move ${name} ${word}`}
-          className={ids[place + by] ? undefined : "invisible"}
+          className={ids[place + by] ? "max-sm:order-last" : "invisible max-sm:order-last"}
           icon={icon}
           action={arrangeProductsAction}
           input={{ ids: ids.toSpliced(place, 1).toSpliced(place + by, 0, id) }}

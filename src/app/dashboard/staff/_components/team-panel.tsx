@@ -59,18 +59,18 @@ export async function TeamPanel({ staff }: { staff: StaffActor }): Promise<React
         rows={team}
         rowKey={({ id }) => id}
         empty={null}
+        onPhone={["Name", "Role", "Actions"]}
         columns={[
           {
             heading: "Name",
-            cell: ({ name, email, role, isYou }) => (
+            cell: ({ name, email, isYou }) => (
               <div className="min-w-44 wrap-anywhere">
                 <b className="mr-x1">{name}</b> {isYou && <Tag tint="brand">You</Tag>}
-                <p className="md:hidden">{STAFF_ROLE_NAMES[role]}</p>
                 <Aside>{email}</Aside>
               </div>
             ),
           },
-          { heading: "Role", minor: true, cell: ({ role }) => <Tag>{STAFF_ROLE_NAMES[role]}</Tag> },
+          { heading: "Role", cell: ({ role }) => <Tag>{STAFF_ROLE_NAMES[role]}</Tag> },
           { heading: "Joined", minor: true, cell: ({ joinedAt }) => formatDate(joinedAt, staff.venue) },
           {
             heading: "Actions",
