@@ -80,7 +80,7 @@ export function EditScreen(props: ScreenFormProps): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button size="small" onClick={() => setOpen(true)}>
+      <Button size="small" aria-haspopup="dialog" onClick={() => setOpen(true)}>
         {props.screen.role === "unassigned" ? "Choose a role" : "Edit"}
       </Button>
       {open && <ScreenFormModal {...props} title={`Edit ${props.screen.name}`} onClose={() => setOpen(false)} />}

@@ -93,7 +93,7 @@ function OrderCard({ order, stationNames, region, onAddTo }: OrderContext & { or
               Add items
             </Button>
           )}
-          <Button size="small" onClick={() => setVoiding(true)}>
+          <Button size="small" aria-haspopup="dialog" onClick={() => setVoiding(true)}>
             Void
           </Button>
           {stage === "ready" && (
