@@ -41,8 +41,9 @@ export default async function OrdersPage(page: PageInput): Promise<ReactNode> {
               hint="Guests can order at the kiosk once a product is on sale."
             />
           }
-          columns={[
-            { heading: "No.", cell: ({ number }) => <b className="tabular-nums">{number}</b> },
+          onPhone={["Guest", "Total", "No.", "Status"]}
+ columns={[
+            { heading: "No.", cell: ({ number }) => <span className="tabular-nums sm:font-bold"><span className="sm:hidden">Order </span>{number}</span> },
             { heading: "When", minor: true, cell: ({ createdAt }) => formatDateTime(createdAt, staff.venue) },
             {
               heading: "Guest",
