@@ -1,4 +1,5 @@
 import { SECOND } from "@houselights/core/common/time";
+import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Relay, RelayMode } from "../relay";
 import type { ServerProcess } from "../testing/server-process";
@@ -14,8 +15,16 @@ export interface Site {
 export interface Faults {
   /** Starts a fault of the next kind. Faults overlap. */
   strike: () => void;
+  /** Cuts half of the displays off until `finish`, so that no later event can make up for what they miss. */
+  strikeLast: () => void;
   /** Waits until every fault is over, and gives how many there were of each kind. */
   finish: () => Promise<Record<string, number>>;
+}
+
+async function hold(relay: Relay, mode: RelayMode, until: Promise<unknown>): Promise<void> {
+  relay.set(mode);
+  await until;
+  relay.set("open");
 }
 
 /** `longPercent` of the faults outlast every timeout. The others are over within two seconds. */
@@ -30,13 +39,16 @@ export function createFaults({ servers, newDice }: World, sites: Site[], longPer
     underWay.set(target, Promise.resolve(underWay.get(target)).then(fault));
   }
 
-  function disturb(relays: Relay[], mode: RelayMode): void {
+  /** With a `spell`, the fault comes and goes in spells of that many milliseconds. */
+  function disturb(relays: Relay[], mode: RelayMode, spell?: number): void {
     const duration = dice.chance(longPercent) ? dice.between(13, 16) * SECOND : dice.between(200, 2 * SECOND);
     for (const relay of relays) {
       inTurn(relay, async () => {
-        relay.set(mode);
-        await sleep(duration);
-        relay.set("open");
+        const end = Date.now() + duration;
+        do {
+          await hold(relay, mode, sleep(spell ?? duration));
+          await sleep(spell);
+        } while (Date.now() < end);
       });
     }
   }
@@ -47,7 +59,13 @@ export function createFaults({ servers, newDice }: World, sites: Site[], longPer
 
   const someNetworks = (): Relay[] => dice.pick(sites).networks.filter(() => dice.chance(70));
   const kinds = Object.entries({
-    "replies dropped": () => disturb(dice.pick(sites).networks, "drop-replies"),
+    // If every reply were dropped, no guest would get past the lookup to a check-in.
+    "replies dropped": () =>
+      disturb(
+        sites.flatMap(({ networks }) => networks),
+        "drop-replies",
+        50,
+      ),
     "database cut": () => disturb(dice.chance(30) ? databases : [dice.pick(databases)], "cut"),
     "links silent": () => disturb(someNetworks(), "silent"),
     "tablet clocks changed": () => dice.pick(sites).screens.forEach((screen) => screen.upsetClock(dice)),
@@ -55,6 +73,11 @@ export function createFaults({ servers, newDice }: World, sites: Site[], longPer
     "links cut": () => disturb(someNetworks(), "cut"),
     "database silent": () => disturb([dice.pick(databases)], dice.pick(["silent", "stranded"])),
   });
+  const lastToSuffer = sites
+    .flatMap(({ screens }) => screens)
+    .filter(({ agreesWith }) => agreesWith && dice.chance(50));
+  const ending = new EventEmitter();
+  const ended = once(ending, "end");
   let next = 0;
 
   return {
@@ -63,7 +86,11 @@ export function createFaults({ servers, newDice }: World, sites: Site[], longPer
       counts[name] = (counts[name] ?? 0) + 1;
       cause();
     },
+    strikeLast(): void {
+      for (const { network } of lastToSuffer.splice(0)) inTurn(network, () => hold(network, "cut", ended));
+    },
     async finish(): Promise<Record<string, number>> {
+      ending.emit("end");
       await Promise.all(underWay.values());
       return counts;
     },

@@ -6,12 +6,13 @@ import { openDoor } from "./door";
 import { createFaults, type Site } from "./faults";
 import { openKitchen } from "./kitchen";
 import { WRITES } from "./ledger";
-import { several, type Turn } from "./people";
+import type { Turn } from "./people";
 import { openPitches } from "./pitches";
 import { letScreensSettle } from "./settle";
-import { createWorld, diceFrom, type World } from "./world";
+import { createWorld, type World } from "./world";
 
 const VENUES = 5;
+const LAST_OPERATIONS = 300;
 
 export interface Plan {
   seed: number;
@@ -46,7 +47,8 @@ async function openSite(world: World): Promise<Site & { people: Turn[] }> {
 async function runNight(world: World, plan: Plan): Promise<Outcome> {
   const { ledger, servers } = world;
   await Promise.all(servers.map((server) => server.start()));
-  const sites = await several(VENUES, () => openSite({ ...world, newDice: diceFrom(world.newDice()) }));
+  const sites = [];
+  while (sites.length < VENUES) sites.push(await openSite(world));
   const screens = sites.flatMap((site) => site.screens);
   const faults = createFaults(world, sites, plan.longFaultPercent);
   let struck = 0;
@@ -58,6 +60,7 @@ async function runNight(world: World, plan: Plan): Promise<Outcome> {
       struck += 1;
       plan.onProgress?.(ledger.total(), struck);
     }
+    if (ledger.total() >= plan.operations - LAST_OPERATIONS) faults.strikeLast();
   }
 
   async function work(turn: Turn): Promise<void> {

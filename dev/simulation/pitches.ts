@@ -15,7 +15,7 @@ import type { World } from "./world";
 
 const SCOREBOARDS = 2;
 const SCORERS = 2;
-const TURNS_PER_MATCH = 40;
+const TURNS_PER_MATCH = 25;
 
 function scoresOn(board?: Scoreboard): object {
   return { tables: board?.tables, matches: new Map(board?.matches.map((match) => [match.id, match])) };

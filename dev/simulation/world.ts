@@ -23,10 +23,6 @@ export interface World {
   close: () => Promise<void>;
 }
 
-export function diceFrom(seeds: Dice): World["newDice"] {
-  return () => createDice(seeds.between(0, 2 ** 30));
-}
-
 export async function createWorld(seed: number): Promise<World> {
   const databaseUrl = await createTestDatabase();
   const pace = { since: Date.now(), speed: SPEED };
@@ -35,7 +31,8 @@ export async function createWorld(seed: number): Promise<World> {
   const servers = [await createServerProcess(databaseUrl, pace), await createServerProcess(databaseUrl, pace)];
   const closers: (() => unknown)[] = [];
 
-  const newDice = diceFrom(createDice(seed));
+  const seeds = createDice(seed);
+  const newDice = (): Dice => createDice(seeds.between(0, 2 ** 30));
   const balancer = newDice();
 
   function pickPort(): number {
