@@ -1,8 +1,10 @@
 import next from "next";
 import { randomBytes } from "node:crypto";
+import sirv from "sirv";
 import type { ServerParts } from "./create-server";
 
 type Mode = "built" | "live";
+type Dashboard = Required<ServerParts>["dashboard"];
 
 const SECURITY_HEADERS = new Map([
   ["x-content-type-options", "nosniff"],
@@ -26,12 +28,18 @@ function contentSecurityPolicy(mode: Mode): string {
   ].join("; ");
 }
 
+/** Answers with the build's Brotli copy of a file, where there is one and the browser takes it. */
+function preferringCompressed(handle: Dashboard): Dashboard {
+  const serve = sirv("dist/compressed", { brotli: true, maxAge: 31_536_000, immutable: true });
+  return async (request, response) => serve(request, response, () => handle(request, response));
+}
+
 /** Readies Next. In "live" mode it compiles pages as they change, and in "built" it serves `npm run build`'s. */
-export async function prepareDashboard(mode: Mode): Promise<ServerParts["dashboard"]> {
+export async function prepareDashboard(mode: Mode): Promise<Dashboard> {
   process.env.NEXT_TELEMETRY_DISABLED = "1";
   const app = next({ dev: mode === "live" });
   await app.prepare();
-  const handle = app.getRequestHandler();
+  const handle = mode === "built" ? preferringCompressed(app.getRequestHandler()) : app.getRequestHandler();
 
   return (request, response) => {
     const policy = contentSecurityPolicy(mode);
