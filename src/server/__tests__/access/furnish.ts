@@ -104,7 +104,8 @@ async function lapsedCredentials({ owner, pair }) {
 
 /** A venue with one of everything, each called `name`, and a credential for every kind of caller. */
 export async function furnishVenue(server, name) {
-  const venue = await createTestVenue(server, { name });
+  // West of Greenwich, the last date that can be typed ends in the year 10000.
+  const venue = await createTestVenue(server, { name, timeZone: "America/Los_Angeles" });
   const { owner } = venue;
   const station = await openStation(venue, name);
   const league = await createTestLeague(venue, { name });
