@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { Client } from "pg";
 import { expect, onTestFinished, vi } from "vitest";
 import { test } from "@dev/testing/fixtures";
 import { db, runtime } from "@/lib/runtime/runtime";
@@ -22,8 +23,10 @@ const stalled = () =>
 /** Starts an import that adds 2,500 guests and then has to wait for one whose pass it extends. */
 async function stallImport(venue, watcher) {
   const [unchanged, extended] = [await addPassHolder(venue, "1"), await addPassHolder(venue, "2")];
-  const desk = await runtime().pool.connect();
-  onTestFinished(() => desk.release(true));
+  // One of the pool's connections would be ended for holding a lock this long.
+  const desk = new Client(runtime().importWorker.databaseUrl);
+  await desk.connect();
+  onTestFinished(() => desk.end());
   await desk.query("BEGIN");
   await desk.query(sql`SELECT FROM "Guest" WHERE id = ${extended.id} FOR NO KEY UPDATE`);
 
