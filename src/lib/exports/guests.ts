@@ -19,8 +19,10 @@ export function exportGuests({ venue }: Actor): AsyncGenerator<string> {
   function boundWriter(edgeOf: typeof startOfDate): (bound: Date | null) => string {
     const edge = remembering((date) => edgeOf(date, venue.timeZone).getTime());
     return (bound) => {
-      const date = clock(bound).slice(0, 10);
-      return !bound || edge(date) === bound.getTime() ? date : bound.toISOString();
+      if (!bound) return "";
+      // East of Greenwich, the end of 9999 in UTC falls in a five-digit year.
+      const date = /^\d{4}-\d\d-\d\d/.exec(clock(bound))?.[0];
+      return date && edge(date) === bound.getTime() ? date : bound.toISOString();
     };
   }
   const [writeStart, writeEnd] = [boundWriter(startOfDate), boundWriter(endOfDate)];

@@ -20,6 +20,11 @@ export const instantSchema = z.iso
 
 export const dateSchema = z.iso.date("Enter a full date.").refine(isThisEra, OUT_OF_ERA);
 
+/** A booking or a season runs on from its date, which must leave it room before years have five digits. */
+export const isPlannable = (date: string): boolean => date < "3000";
+export const TOO_FAR_AHEAD = "Use a year before 3000.";
+export const plannedDateSchema = dateSchema.refine(isPlannable, TOO_FAR_AHEAD);
+
 export function wholeNumber(min: number, max: number): z.ZodInt {
   const error = `Enter a whole number from ${min} to ${max}.`;
   return z.int(error).min(min, error).max(max, error);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dateSchema, idSchema, requiredText } from "../common/schemas";
+import { dateSchema, idSchema, plannedDateSchema, requiredText } from "../common/schemas";
 
 const timeSchema = z.iso.time({ precision: -1, error: "Enter a time." });
 
@@ -8,7 +8,7 @@ export const newBookingSchema = z
     id: idSchema,
     guestIds: z.array(idSchema).min(1, "Add at least one guest.").max(100, "Add at most 100 guests."),
     label: requiredText(80, "Say what is booked, such as Court 2."),
-    date: dateSchema,
+    date: plannedDateSchema,
     start: timeSchema,
     /** An end before the start is on the next day. */
     end: timeSchema,

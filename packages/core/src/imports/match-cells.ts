@@ -1,3 +1,4 @@
+import { isPlannable, TOO_FAR_AHEAD } from "../common/schemas";
 import { atVenueTime } from "../venues/calendar";
 import { type Cell, cellProblem, isBlank, keywordOf, readCount } from "./cells";
 import { dateReader, readTime } from "./dates";
@@ -57,6 +58,7 @@ export function readMatchLines(table: Table, { mapping, dateOrder, timeZone, now
 
   function readStart(cell: CellOf<MatchField>): Date {
     const { date, time = TIME_WHEN_UNKNOWN, instant } = readDate(cell("date"));
+    if (!isPlannable(date)) throw cellProblem(cell("date"), TOO_FAR_AHEAD);
     if (!isUndecided(cell("time"))) return atVenueTime(date, readTime(cell("time")), timeZone);
     return instant === undefined ? atVenueTime(date, time, timeZone) : new Date(instant);
   }

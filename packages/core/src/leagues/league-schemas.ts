@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { byIdSchema, dateSchema, idSchema, requiredText, wholeNumber } from "../common/schemas";
+import { byIdSchema, idSchema, plannedDateSchema, requiredText, wholeNumber } from "../common/schemas";
 import { PLACINGS, TIE_BREAKERS } from "./league-rules";
 
 export const teamNameSchema = requiredText(80, "Enter a team's name.");
@@ -92,7 +92,7 @@ export type TableRow = z.output<typeof tableRowSchema>;
 export const fixturePlanSchema = z.object({
   leagueId: idSchema,
   format: z.enum(["single", "double"]).describe("Whether each pair of teams meets once, or at home and away."),
-  firstDate: dateSchema,
+  firstDate: plannedDateSchema,
   weekdays: z.array(wholeNumber(0, 6)).min(1, "Choose at least one day.").max(7).describe("Sunday is 0."),
   times: z
     .array(z.iso.time({ precision: -1, error: "Enter a time such as 19:30." }))

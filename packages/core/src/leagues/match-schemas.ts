@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { byIdSchema, clearable, idSchema, instantSchema, wholeNumber } from "../common/schemas";
+import {
+  byIdSchema,
+  clearable,
+  idSchema,
+  instantSchema,
+  isPlannable,
+  TOO_FAR_AHEAD,
+  wholeNumber,
+} from "../common/schemas";
 import { MAX_SCORE, SIDES } from "./league-rules";
 import { additionSchema, leagueSchema, pitchSchema, tableRowSchema, teamNameSchema } from "./league-schemas";
 
@@ -37,6 +45,7 @@ const NO_KICK_OFF = "Enter a full date and time.";
 const kickOffSchema = z
   .string(NO_KICK_OFF)
   .refine((time) => instantSchema.safeParse(time.replace(VENUE_DATE_TIME, "$&:00Z")).success, NO_KICK_OFF)
+  .refine(isPlannable, TOO_FAR_AHEAD)
   .describe("An ISO 8601 time, or YYYY-MM-DDTHH:mm on the venue's clocks.");
 
 const matchDetailsSchema = z

@@ -47,3 +47,31 @@ test.for(TAKING_A_BODY)(
     if (!good.file) expect(await codeFor(JSON.stringify(good).padEnd(256 * 1024 + 1))).toBe("too_large");
   },
 );
+
+test.for([
+  ["addBookingAction", { date: "9999-12-31" }],
+  ["generateFixturesAction", { firstDate: "9999-12-31" }],
+  ["addMatchAction", { startAt: "9999-12-31T23:59" }],
+  [
+    "POST /api/v1/leagues/:id/imports",
+    { file: new File(["Date,Time,Home,Away\n9999-12-31,23:00,Oak,Elm"], "late.csv") },
+  ],
+])("%s plans nothing that could run past the year 9999", async ([name, late], { world }) => {
+  const { callers, ids, secrets } = world.ours;
+  const { allowed, input } = TABLE.find((entry) => entry.name === name);
+  const { body } = await world.send(name, callers[allowed[0]], { ...input(ids, secrets), ...late });
+  expect(JSON.stringify(body)).toContain("Use a year before 3000.");
+});
+
+test("a pass that never ends is exported from east of Greenwich too", async ({ world }) => {
+  const { callers, ids } = world.ours;
+  const validTo = "9999-12-31T23:59:59.000Z";
+  await world.send("changeVenueDetailsAction", callers.owner, {
+    ...BRITAIN,
+    name: "Annexe",
+    timeZone: "Europe/Berlin",
+  });
+  await world.send("changeEntitlementAction", callers.owner, { id: ids.entitlement, validTo });
+  const { body } = await world.send("GET /dashboard/data/export/[name]", callers.owner, { name: "guests" });
+  expect(body).toContain(validTo);
+});
