@@ -34,6 +34,15 @@ function preferringCompressed(handle: Dashboard): Dashboard {
   return async (request, response) => serve(request, response, () => handle(request, response));
 }
 
+/** Next answers 500 to a path that it can't decode. */
+function hasReadablePath(url: string = ""): boolean {
+  try {
+    return decodeURIComponent(url.replace(/\?.*/, "")).startsWith("/");
+  } catch {
+    return false;
+  }
+}
+
 /** Readies Next. In "live" mode it compiles pages as they change, and in "built" it serves `npm run build`'s. */
 export async function prepareDashboard(mode: Mode): Promise<Dashboard> {
   process.env.NEXT_TELEMETRY_DISABLED = "1";
@@ -41,7 +50,8 @@ export async function prepareDashboard(mode: Mode): Promise<Dashboard> {
   await app.prepare();
   const handle = mode === "built" ? preferringCompressed(app.getRequestHandler()) : app.getRequestHandler();
 
-  return (request, response) => {
+  return async (request, response) => {
+    if (!hasReadablePath(request.url)) return void response.writeHead(400).end("That address isn't valid.");
     const policy = contentSecurityPolicy(mode);
     // Next takes the nonce for its scripts from the request's copy of the policy.
     request.headers["content-security-policy"] = policy;

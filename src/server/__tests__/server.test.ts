@@ -10,6 +10,10 @@ test("the health check answers while the database does", async ({ server }) => {
   expect(await httpClient(server.url).get("/healthz")).toMatchObject({ status: 200, body: { status: "ok" } });
 });
 
+test("HEAD is answered as GET is", async ({ server }) => {
+  expect((await fetch(`${server.url}/api/auth/get-session`, { method: "HEAD" })).status).toBe(200);
+});
+
 test("the OpenAPI document has every route, with its fields", async ({ server }) => {
   const { paths } = (await httpClient(server.url).get("/api/openapi.json")).body;
 

@@ -10,7 +10,11 @@ import { guessAsHolder, guessAtSignIn, rememberBrowser } from "./password-guesse
 import { readJson } from "./request-body";
 
 function passOn({ req }: Context<ApiEnv>, body?: object): Promise<Response> {
-  const request = new Request(req.url, { method: req.method, headers: req.header(), body: JSON.stringify(body) });
+  const request = new Request(req.url, {
+    method: body ? "POST" : "GET",
+    headers: req.header(),
+    body: JSON.stringify(body),
+  });
   return runtime().auth.handler(request);
 }
 
