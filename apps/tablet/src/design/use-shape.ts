@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import { useWindowDimensions } from "react-native";
+import { MAX_TEXT_SCALE } from "./text";
 
 /** The height that a page has left, which the on-screen keyboard cuts down. */
 export const RoomContext = createContext(Infinity);
@@ -13,8 +14,10 @@ export interface Shape {
 }
 
 export function useShape(): Shape {
-  const { width, height } = useWindowDimensions();
-  const room = Math.min(height, use(RoomContext));
+  const { width, height, fontScale } = useWindowDimensions();
+  // Larger text uses up height just as a smaller screen would.
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const room = Math.min(height, use(RoomContext)) / textScale;
   const isPortrait = height > width;
   return { isPortrait, isShort: room < (isPortrait ? 1000 : 700), isCramped: room < 500 };
 }
