@@ -20,6 +20,12 @@
     overflow-wrap: break-word;
   }
 
+  /* Korean names would otherwise break between syllables. */
+  h1,
+  h2 {
+    word-break: keep-all;
+  }
+
   * {
     @apply border-stroke-neutral-muted;
   }

@@ -16,6 +16,13 @@ export interface SidebarProps {
   counts: Record<string, number>;
 }
 
+/** A laptop has no room for every page. Unlike scrollIntoView, this leaves where Tab starts from alone. */
+function scrollListTo(link: HTMLElement | null): void {
+  if (!link?.parentElement) return;
+  const hidden = link.getBoundingClientRect().bottom - link.parentElement.getBoundingClientRect().bottom;
+  if (hidden > 0) link.parentElement.scrollBy(0, hidden + link.clientHeight / 2);
+}
+
 export function Sidebar({ viewer, counts, onNavigate }: SidebarProps & { onNavigate?: () => void }): ReactNode {
   const current = destinationAt(usePathname());
   const destinations = destinationsFor(viewer.role);
@@ -36,6 +43,7 @@ export function Sidebar({ viewer, counts, onNavigate }: SidebarProps & { onNavig
               <p className="px-x2_5 pt-x4 pb-x1 t2-bold text-fg-neutral-muted">{group}</p>
             )}
             <Link
+              ref={href === current?.href ? scrollListTo : undefined}
               href={href}
               onClick={onNavigate}
               aria-current={href === current?.href ? "page" : undefined}

@@ -27,7 +27,7 @@ const PHONE_PLACES = [
   "max-sm:col-start-2 max-sm:row-start-2",
 ];
 const STACKED_ROW =
-  "max-sm:grid max-sm:grid-cols-[minmax(50%,1fr)_auto] max-sm:items-center max-sm:gap-x-x3 max-sm:gap-y-x2 max-sm:px-x5 max-sm:py-x3 max-sm:*:h-auto max-sm:*:p-0!";
+  "max-sm:grid max-sm:grid-cols-[minmax(40%,1fr)_auto] max-sm:items-center max-sm:gap-x-x3 max-sm:gap-y-x2 max-sm:px-x5 max-sm:py-x3 max-sm:*:h-auto max-sm:*:p-0!";
 
 export function DataTable<Row>({ label, rows, rowKey, columns, empty, onPhone }: DataTableProps<Row>): ReactNode {
   if (rows.length === 0) return empty;

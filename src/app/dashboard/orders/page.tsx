@@ -42,8 +42,16 @@ export default async function OrdersPage(page: PageInput): Promise<ReactNode> {
             />
           }
           onPhone={["Guest", "Total", "No.", "Status"]}
- columns={[
-            { heading: "No.", cell: ({ number }) => <span className="tabular-nums sm:font-bold"><span className="sm:hidden">Order </span>{number}</span> },
+          columns={[
+            {
+              heading: "No.",
+              cell: ({ number }) => (
+                <span className="tabular-nums sm:font-bold">
+                  <span className="sm:hidden">Order </span>
+                  {number}
+                </span>
+              ),
+            },
             { heading: "When", minor: true, cell: ({ createdAt }) => formatDateTime(createdAt, staff.venue) },
             {
               heading: "Guest",

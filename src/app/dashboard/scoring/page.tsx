@@ -31,7 +31,7 @@ export default async function ScoringPage(): Promise<ReactNode> {
         title="Scoring"
         description="Choose a match to run its clock and score from the side of the pitch."
       />
-      <div className="grid max-w-3xl gap-x5">
+      <div className="grid gap-x5">
         {shown.length === 0 && (
           <Panel flush>
             <EmptyHint icon={Timer} title="No matches to score" hint="They appear here once a league has fixtures.">

@@ -34,7 +34,7 @@ export function LogoPanel({ logoPath }: { logoPath: string | null }): ReactNode 
               done="Logo removed"
               confirm={{
                 title: "Remove the logo?",
-                description: "Screens will show the venue's name alone.",
+                description: "Screens will show the Houselights mark in its place.",
                 label: "Remove",
               }}
             >
