@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { db } from "@/lib/runtime/runtime";
+import { expectAccessible } from "./support/accessibility";
 import { expect, openPage, test } from "./support/fixtures";
 
 const choose = (page, ...lines) =>
@@ -31,6 +32,7 @@ test("an owner maps a column, settles the dates, previews, imports and exports",
   await expect(dashboard.getByRole("row", { name: /Inês Araújo/ })).toContainText(/Gold.*Until 3 Apr 2090/);
   const problems = dashboard.getByRole("region", { name: "Rows with problems" });
   await expect(problems).toContainText(/Row 4.*scientific notation/);
+  await expectAccessible(dashboard, "the preview");
   expect((await venue.api.get("/guests")).body.items).toEqual([]);
 
   await dashboard.route("**/import/apply*", (route) => route.abort(), { times: 1 });
