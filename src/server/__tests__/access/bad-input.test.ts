@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect } from "vitest";
+import { BRITAIN } from "@dev/open-venue";
 import { DECLARED_ROUTES } from "./declared-routes";
 import { spoiled } from "./odd-values";
 import { noFields, TABLE } from "./table";
