@@ -1,9 +1,10 @@
 import type { CheckIn, CheckInLogQuery, CheckInQuery } from "@houselights/core/checkins/schemas";
+import { notFound } from "@houselights/core/common/refusal";
 import type { List } from "@houselights/core/common/schemas";
 import { tradingDate, tradingDay } from "@houselights/core/venues/calendar";
 import { guestsMatching } from "@/lib/guests/search";
 import { PAGE_SIZE, toPage } from "@/lib/runtime/paging";
-import { now } from "@/lib/runtime/runtime";
+import { db, now } from "@/lib/runtime/runtime";
 import { join, rows, sql, type Sql } from "@/lib/runtime/sql";
 import type { ActingVenue, Actor } from "@/lib/venues/actor";
 import { type StoredCheckIn, toCheckIn } from "./check-in-rows";
@@ -55,6 +56,8 @@ export async function readCheckInLog({ venue }: Actor, query: CheckInLogQuery): 
 }
 
 export async function listCheckIns(actor: Actor, query: CheckInQuery): Promise<List<CheckIn>> {
+  const { guestId: id } = query;
+  if (id && !(await db().guest.count({ where: { id, venueId: actor.venue.id } }))) throw notFound("guest");
   const page = await readCheckInLog(actor, query);
   return { ...page, items: page.items.map(toCheckIn) };
 }
