@@ -1,5 +1,5 @@
 import { userInfo } from "node:os";
-import { Client, escapeIdentifier } from "pg";
+import { Client, escapeIdentifier, type QueryConfig } from "pg";
 
 /** DATABASE_URL, or else a database on this machine's own PostgreSQL. */
 export function devDatabaseUrl(): string {
@@ -17,7 +17,8 @@ export function siblingDatabaseUrl(name: string, beside: string = devDatabaseUrl
 
 const nameOf = (url: string): string => escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
-async function execute(url: string, statement: string): Promise<void> {
+/** Runs a statement on a connection of its own, which has none of the server's time limits. */
+export async function execute(url: string, statement: string | QueryConfig): Promise<void> {
   const client = new Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
