@@ -50,8 +50,11 @@ async function store(tx: SqlTransaction, venueId: string, checkIn: CheckIn, used
 
 /** The one way in. The kiosk, the desk and a payment each call it inside their own transaction. */
 export async function admitGuest(tx: SqlTransaction, venue: ActingVenue, attempt: Attempt): Promise<CheckInReply> {
-  const guest = await lockGuest(tx, venue, attempt.guestId);
-  const { answeredBy, ...history } = await readHistory(tx, attempt);
+  // PostgreSQL starts on the history only once it has the lock.
+  const [guest, { answeredBy, ...history }] = await Promise.all([
+    lockGuest(tx, venue, attempt.guestId),
+    readHistory(tx, attempt),
+  ]);
   if (attempt.entitlementId && !history.entitlements.some(({ id }) => id === attempt.entitlementId)) {
     throw notFound("entitlement");
   }

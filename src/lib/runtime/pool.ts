@@ -37,7 +37,10 @@ export function openPool(connectionString: string, max: number, log: Logger): Po
     connectionString,
     max,
     // Prisma's adapter misreads timestamptz in any other zone. Compiling a report's query costs more than it saves.
-    options: "-c TimeZone=UTC -c jit=off",
+    // The planner's default page cost is a spinning disk's, and has it read whole tables in place of their indexes.
+    options: "-c TimeZone=UTC -c jit=off -c random_page_cost=1.1",
+    // Statements that a transaction sends together run in that order, and share one round trip.
+    pipeline: true,
     idle_in_transaction_session_timeout: ABANDONED_AFTER,
     statement_timeout: STATEMENT_LIMIT,
     connectionTimeoutMillis: 5 * SECOND,

@@ -34,10 +34,17 @@ export function rows<Row extends QueryResultRow>(statement: Statement): Promise<
 export function sqlTransaction<Result>(work: (tx: SqlTransaction) => Promise<Result>): Promise<Result> {
   return publishingOnSuccess(async ({ record }) => {
     const client = await runtime().pool.connect();
+    let begun: Promise<unknown> | undefined;
     let broken = false;
+
+    /** BEGIN travels with the first statement. */
+    async function inside<Row extends QueryResultRow>(statement: Statement): Promise<Row[]> {
+      const [, found] = await Promise.all([(begun ??= client.query("BEGIN")), run<Row>(client, statement)]);
+      return found;
+    }
+
     try {
-      await client.query("BEGIN");
-      const result = await work({ record, rows: (statement) => run(client, statement) });
+      const result = await work({ record, rows: inside });
       await client.query("COMMIT");
       return result;
     } catch (error) {
