@@ -6,31 +6,39 @@ import { toMatch } from "@houselights/core/leagues/match-play";
 import type { Match, Scoreboard } from "@houselights/core/leagues/match-schemas";
 import { buildScoreboard } from "@houselights/core/leagues/scoreboard";
 import { buildTable, type Season } from "@houselights/core/leagues/table";
-import { db, now } from "@/lib/runtime/runtime";
-import { rows, sql } from "@/lib/runtime/sql";
+import type { League as LeagueRow } from "@/generated/prisma/client";
+import { now } from "@/lib/runtime/runtime";
+import { empty, prepared, rows, sql } from "@/lib/runtime/sql";
 import type { ScreenActor } from "@/lib/screens/screen-actor";
 import type { Actor } from "@/lib/venues/actor";
 import { toLeague } from "./leagues";
 import { type StoredMatch, WITH_TEAMS } from "./match-rows";
 
-/** These leagues of the venue's, or all of them, by name. */
+type StoredSeason = Pick<Season, "teams" | "adjustments"> & { league: LeagueRow };
+
+/** These leagues of the venue's, or all of them, by name. Every scoreboard asks for its own again and again. */
 export async function readSeasons({ venue }: Actor, ids?: string[]): Promise<Season[]> {
-  const leagues = await db().league.findMany({
-    where: { venueId: venue.id, id: ids && { in: ids } },
-    orderBy: [{ name: "asc" }, { id: "asc" }],
-    include: { teams: { orderBy: { nameKey: "asc" }, include: { adjustments: { orderBy: { createdAt: "asc" } } } } },
-  });
-  const stored = await rows<StoredMatch>(sql`
-    WITH m AS (SELECT * FROM "Match" WHERE "leagueId" = ANY(${leagues.map(({ id }) => id)})) ${WITH_TEAMS}`);
+  const chosen = sql`"League" l WHERE l."venueId" = ${venue.id} ${ids ? sql`AND l.id = ANY(${ids})` : empty}`;
+  const [seasons, stored] = await Promise.all([
+    rows<StoredSeason>(prepared`
+      SELECT to_json(l) AS league,
+        to_json(ARRAY(
+          SELECT json_build_object('id', id, 'name', name, 'colour', colour)
+          FROM "Team" WHERE "leagueId" = l.id ORDER BY "nameKey")) AS teams,
+        to_json(ARRAY(
+          SELECT json_build_object('id', a.id, 'team', t.name, 'points', a.points, 'reason', a.reason)
+          FROM "Adjustment" a JOIN "Team" t ON t.id = a."teamId"
+          WHERE t."leagueId" = l.id ORDER BY t."nameKey", a."createdAt")) AS adjustments
+      FROM ${chosen} ORDER BY l.name, l.id`),
+    rows<StoredMatch>(prepared`
+      WITH m AS (SELECT * FROM "Match" WHERE "leagueId" IN (SELECT l.id FROM ${chosen})) ${WITH_TEAMS}`),
+  ]);
   const matches = stored.map(toMatch).sort(byKickOff);
 
-  return leagues.map(({ teams, ...league }) => ({
+  return seasons.map(({ league, ...season }) => ({
+    ...season,
     league: toLeague(league),
-    teams: teams.map(({ id, name, colour }) => ({ id, name, colour })),
     matches: matches.filter(({ leagueId }) => leagueId === league.id),
-    adjustments: teams.flatMap(({ name, adjustments }) =>
-      adjustments.map(({ id, points, reason }) => ({ id, team: name, points, reason })),
-    ),
   }));
 }
 
