@@ -36,10 +36,9 @@ export async function createServer(settings: Settings, { dashboard, now }: Serve
   const { pool, log } = openRuntime(settings, {
     now,
     publish(event): void {
-      screens.publish(event);
+      // Each server tells its own screens, so those here don't wait for the message to the others.
+      if (screens.publish(event)) io.serverSideEmit("for screens", event);
       staff.publish(event);
-      // Each server moves its own sockets between rooms, so each has to hear of this itself.
-      if (event.type === "config.changed") io.serverSideEmit(event.type, event);
     },
   });
 
@@ -56,7 +55,7 @@ export async function createServer(settings: Settings, { dashboard, now }: Serve
   const io = createSocketServer(http, { adapter: cluster.adapter });
   const screens = serveScreenSockets(io, deviceServices, log);
   const staff = serveStaffSockets(io);
-  io.on("config.changed", screens.publish);
+  io.on("for screens", screens.publish);
 
   const chores = startChores(
     [

@@ -21,31 +21,26 @@ export function roomsOf({ id, role, venue, stationId, leagueIds }: ScreenActor):
   ];
 }
 
-/** Tells the screens that an event concerns, on whichever server they are connected to. */
-export function tellScreens(screens: ScreenNamespace, event: VenueEvent): void {
+/** Tells this server's screens of an event. Returns whether it is one that screens hear of. */
+export function tellScreens({ local }: ScreenNamespace, event: VenueEvent): boolean {
   switch (event.type) {
     case "screen.commanded":
-      screens.to(room.screen(event.screenId)).emit("command", event.command);
-      break;
+      return local.to(room.screen(event.screenId)).emit("command", event.command);
     case "checkin.created":
-      if (event.checkIn.status === "pending_staff")
-        screens.to(room.approvals(event.venueId)).emit("stale", "approvals");
-      break;
+      return (
+        event.checkIn.status === "pending_staff" && local.to(room.approvals(event.venueId)).emit("stale", "approvals")
+      );
     case "checkin.decided":
-      screens.to(room.approvals(event.venueId)).emit("checkin:decided", event.checkIn);
-      break;
+      return local.to(room.approvals(event.venueId)).emit("checkin:decided", event.checkIn);
     case "ticket.created":
-      screens.to(room.station(event.ticket.stationId)).emit("ticket:new", event.ticket);
-      break;
+      return local.to(room.station(event.ticket.stationId)).emit("ticket:new", event.ticket);
     case "ticket.changed":
-      screens.to(room.station(event.ticket.stationId)).emit("ticket:update", event.ticket);
-      break;
+      return local.to(room.station(event.ticket.stationId)).emit("ticket:update", event.ticket);
     case "match.changed":
-      screens.to(room.league(event.match.leagueId)).emit("match:update", event.match);
-      break;
+      return local.to(room.league(event.match.leagueId)).emit("match:update", event.match);
     case "league.changed":
-      screens.to(room.league(event.leagueId)).emit("stale", "scoreboard");
-      break;
+      return local.to(room.league(event.leagueId)).emit("stale", "scoreboard");
     default:
+      return false;
   }
 }

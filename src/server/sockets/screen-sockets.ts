@@ -15,7 +15,8 @@ import { admitSockets, moveToRooms } from "./socket-server";
 type ScreenSocket = NonNullable<ReturnType<ScreenNamespace["sockets"]["get"]>>;
 
 export interface ScreenSockets {
-  publish: (event: VenueEvent) => void;
+  /** Tells the screens that are connected to this server. Returns whether other servers have to do the same. */
+  publish: (event: VenueEvent) => boolean;
   /** Holds this server's sockets against what is stored, which makes up for any message that was lost. */
   review: () => Promise<void>;
   connections: () => Connection[];
@@ -88,9 +89,10 @@ export function serveScreenSockets(io: Server, services: DeviceServices, log: Lo
   return {
     review,
     connections: () => [...screens.sockets.values()].map(connectionOf),
-    publish(event): void {
-      if (event.type === "config.changed") inBackground(review(event.venueId));
-      else tellScreens(screens, event);
+    publish(event): boolean {
+      if (event.type !== "config.changed") return tellScreens(screens, event);
+      inBackground(review(event.venueId));
+      return true;
     },
   };
 }
