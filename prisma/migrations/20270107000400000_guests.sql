@@ -42,4 +42,4 @@ CREATE TABLE "Entitlement" (
   "createdAt" timestamptz(3) NOT NULL
 );
 CREATE INDEX ON "Entitlement" ("guestId");
-CREATE INDEX "Entitlement_bookings_idx" ON "Entitlement" ("venueId", "validFrom") WHERE "type" = 'booking';
+CREATE INDEX ON "Entitlement" ("venueId", "type", "validFrom");

@@ -46,6 +46,7 @@ CREATE TABLE "CounterOrder" (
   "settledAt" timestamptz(3)
 );
 CREATE INDEX ON "CounterOrder" ("venueId", "createdAt");
+CREATE INDEX ON "CounterOrder" ("venueId", "status", "createdAt");
 CREATE INDEX ON "CounterOrder" ("guestId");
 CREATE UNIQUE INDEX "CounterOrder_unpaid_number_key" ON "CounterOrder" ("venueId", "number") WHERE "status" = 'unpaid';
 

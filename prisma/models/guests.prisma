@@ -60,4 +60,5 @@ model Entitlement {
   checkIns     CheckIn[]
 
   @@index([guestId])
+  @@index([venueId, type, validFrom])
 }

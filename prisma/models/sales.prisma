@@ -69,6 +69,7 @@ model CounterOrder {
   friends     OrderFriend[]
 
   @@index([venueId, createdAt])
+  @@index([venueId, status, createdAt])
   @@index([guestId])
 }
 
