@@ -9,6 +9,7 @@ import { tinyExport } from "@dev/testing/releases";
 import { createEmptyDatabase } from "@dev/testing/server";
 import { openStation } from "@dev/testing/station";
 import { takeErrorReport } from "@/lib/diagnostics/error-reports";
+import { mergeGuests } from "@/lib/privacy/merge";
 import { db, now } from "@/lib/runtime/runtime";
 import { inviteStaff } from "@/lib/staff/invitations";
 import { issueResetLinkAsOperator } from "@/lib/staff/reset-links";
@@ -64,6 +65,7 @@ async function play(venue) {
 /** Puts a row in every table. It fails on a new table, which has to be added here. */
 export async function fillEveryTable(server, venue) {
   for (const fill of [sellToNewcomer, cook, play]) await fill(venue);
+  await mergeGuests(venue.owner, { id: (await venue.addGuest()).id, duplicateId: (await venue.addGuest()).id });
   await setLogo(venue.owner, { file: new File([await readFile("dev/demo/logo.svg")], "logo.svg") });
   await inviteStaff(venue.owner, { name: "Sam", role: "scorer" });
   await issueResetLinkAsOperator(venue.login.email);

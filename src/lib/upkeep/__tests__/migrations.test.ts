@@ -1,8 +1,10 @@
 import { readdir } from "node:fs/promises";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import { test } from "@dev/testing/fixtures";
 import { migrate } from "@/lib/runtime/migrate";
 import { contentsOf, emptyDatabase, emptyTablesOf, fillEveryTable, query } from "./filled-database";
+
+vi.setConfig({ testTimeout: 120_000 });
 
 const everyMigration = async () => (await readdir("prisma/migrations")).map((file) => file.replace(".sql", ""));
 

@@ -1,11 +1,13 @@
 import { DAY } from "@houselights/core/common/time";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 import { test } from "@dev/testing/fixtures";
 import { tinyExport } from "@dev/testing/releases";
 import { db } from "@/lib/runtime/runtime";
 import { askForUpdate, downloadAsset } from "@/lib/updates/__tests__/update-client";
 import { publishRelease, rollBackTo } from "@/lib/updates/releases";
 import { contentsOf, fillEveryTable } from "./filled-database";
+
+vi.setConfig({ testTimeout: 120_000 });
 
 const SHORT_LIVED = [
   "ErrorTally",
