@@ -12,7 +12,7 @@ const SILENCE_LIMIT = 10 * SECOND;
 
 const socketOf = (client: PoolClient): Socket => client.connection.stream as Socket;
 
-/** pg's own `query_timeout` leaves the connection open, and Prisma would put it back in the pool in mid-transaction. */
+/** Unlike pg's own `query_timeout`, this also finds out a connection that only listens. */
 function closeSilentConnections(pool: Pool): void {
   const idle = new Set<PoolClient>();
   pool.on("acquire", (client) => {
