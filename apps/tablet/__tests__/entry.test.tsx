@@ -25,3 +25,14 @@ test("a new config switches the role, and an older one doesn't switch it back", 
 
   expect(await screen.findByText("Scan your code")).toBeVisible();
 });
+
+test("a keychain that can't be read leads to a restart, not to a stuck splash or a lost pairing", async () => {
+  jest.spyOn(console, "error").mockReturnValue();
+  jest.spyOn(keychain, "get").mockImplementationOnce(() => {
+    throw new Error("The keychain is locked");
+  });
+  await launch({ paired: {} });
+
+  expect(await screen.findByText("Back in a moment")).toBeVisible();
+  expect(keychain.size).toBe(1);
+});
