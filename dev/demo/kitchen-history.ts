@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@houselights/core/common/time";
+import { HOUR, MINUTE, SECOND } from "@houselights/core/common/time";
 import type { MenuItem } from "@houselights/core/kitchen/menu-schemas";
 import { quote, usualChoices } from "@houselights/core/kitchen/pricing";
 import { atVenueTime, shiftDate, tradingDate } from "@houselights/core/venues/calendar";
@@ -63,7 +63,10 @@ export async function seedKitchenHistory({ owner, clock, dice }: Demo, menu: Men
   }
 
   const today = tradingDate(clock.now(), timeZone);
-  for (let day = -DAYS; day < 0; day++) orderTimes(shiftDate(today, day), timeZone, dice).forEach(addOrder);
+  const isLongDone = (time: Date): boolean => clock.now().getTime() - time.getTime() > HOUR;
+  for (let day = -DAYS; day <= 0; day++) {
+    orderTimes(shiftDate(today, day), timeZone, dice).filter(isLongDone).forEach(addOrder);
+  }
   await db().kitchenOrder.createMany({ data: orders });
   await db().ticket.createMany({ data: tickets });
   await db().ticketItem.createMany({ data: items });
