@@ -15,10 +15,12 @@ export interface StationTimes {
 
 /** A ticket counts on the day that it arrived, once it has been bumped, unless it was cancelled. */
 export function reportOnKitchen({ venue }: Actor, { start, end }: Period): Promise<StationTimes[]> {
+  // Taken while grouping, the percentile would have PostgreSQL sort every ticket by station first.
   return rows<StationTimes>(sql`
-    SELECT s.id, s.name, t.tickets, t.average, t."ninthDecile" FROM (
-      SELECT "stationId", count(*)::int AS tickets, avg(took) AS average,
-             percentile_disc(0.9) WITHIN GROUP (ORDER BY took) AS "ninthDecile"
+    SELECT s.id, s.name, t.tickets, t.average,
+      (SELECT percentile_disc(0.9) WITHIN GROUP (ORDER BY took) FROM unnest(t.times) took) AS "ninthDecile"
+    FROM (
+      SELECT "stationId", count(*)::int AS tickets, avg(took) AS average, array_agg(took) AS times
       FROM (
         SELECT "stationId", date_part('epoch', "bumpedAt" - "receivedAt") * 1000 AS took FROM "Ticket"
         WHERE "venueId" = ${venue.id} AND "receivedAt" >= ${start} AND "receivedAt" < ${end}
