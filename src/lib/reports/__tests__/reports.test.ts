@@ -35,6 +35,11 @@ test("check-ins go by the venue's trading day and clock, on the night that its c
     { hour: 1, admitted: 2 },
     { hour: 3, admitted: 1 },
   ]);
+
+  // A long report is counted in parts, two of which meet at 03:00 that night.
+  const year = await readReport(newYork.owner, { from: "2030-05-05", to: "2031-05-03" });
+  expect(year.door.byDay.slice(180, 183)).toEqual(door.byDay);
+  expect(year.door.byHour).toEqual(door.byHour);
 });
 
 test("an approval counts as a check-in, and a rejected, waiting or undone one doesn't", async ({ server, venue }) => {
