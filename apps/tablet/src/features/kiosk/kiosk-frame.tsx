@@ -5,7 +5,7 @@ import { HandheldScanner } from "~/features/scanner/handheld-scanner";
 import { ScannerCard } from "~/features/scanner/scanner-card";
 import { useCameraAccess } from "~/features/scanner/use-camera-access";
 import { VenueBanner } from "~/features/venue/venue-banner";
-import { MemberCard } from "./member-card";
+import { NewcomerCode } from "./newcomer-code";
 import { useVisit, useVisitState } from "./use-visit";
 import { routeOf } from "./visit/steps";
 
@@ -26,7 +26,7 @@ export function KioskFrame({ children }: { children: ReactNode }): ReactNode {
       <VenueBanner />
       <Panes>
         {showsCamera && <ScannerCard title="Scan your code" camera={camera} onScan={scan} />}
-        {newcomer && <MemberCard {...newcomer} />}
+        {newcomer && <NewcomerCode {...newcomer} />}
         <View style={styles.route}>{children}</View>
       </Panes>
       {isScanning && <HandheldScanner turn={turn} onScan={scan} />}

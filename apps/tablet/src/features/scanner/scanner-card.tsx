@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Card } from "~/design/surfaces";
 import { dark, radius } from "~/design/theme";
-import { createShowingFilter } from "./showings";
+import { createSightingFilter } from "./showings";
 import type { CameraAccess } from "./use-camera-access";
 
 // Cards from a venue's earlier system often carry a striped barcode.
@@ -19,7 +19,7 @@ interface ScannerCardProps {
 }
 
 export function ScannerCard({ title, camera, onScan }: ScannerCardProps): ReactNode {
-  const [isNewShowing] = useState(createShowingFilter);
+  const [isNewShowing] = useState(createSightingFilter);
   // The camera can hold on to the first callback that it was given.
   const latestOnScan = useRef(onScan);
   useEffect(() => {
@@ -33,7 +33,7 @@ export function ScannerCard({ title, camera, onScan }: ScannerCardProps): ReactN
           <CameraView
             facing="front"
             barcodeScannerSettings={CODES}
-            onBarcodeScanned={({ data }) => isNewShowing(data, Date.now()) && latestOnScan.current(data)}
+            onBarcodeScanned={(seen) => isNewShowing(seen, Date.now()) && latestOnScan.current(seen.data)}
             onCameraReady={camera.onStarted}
             onMountError={camera.onFailed}
             style={StyleSheet.absoluteFill}

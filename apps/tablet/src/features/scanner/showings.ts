@@ -15,3 +15,13 @@ export function createShowingFilter(): (code: string, now: number) => boolean {
     return isNew;
   };
 }
+
+/** The same for a camera, which also sees any barcode beside a QR code. That mustn't take over the guest's result. */
+export function createSightingFilter(): (sighting: { type: string; data: string }, now: number) => boolean {
+  const isNewShowing = createShowingFilter();
+  let qrSeenAt = -Infinity;
+  return ({ type, data }, now) => {
+    if (type === "qr") qrSeenAt = now;
+    return isNewShowing(data, now) && (type === "qr" || Math.abs(now - qrSeenAt) >= SECOND);
+  };
+}

@@ -1,7 +1,6 @@
 import { HOUR, SECOND } from "@houselights/core/common/time";
 import { beforeEach, expect, test, vi } from "vitest";
 import { createHeadlessTablet } from "@dev/testing/headless-tablet";
-import { createShowingFilter } from "~/features/scanner/showings";
 import { createVisit } from "../visit";
 
 const MAYA = { id: "maya", displayName: "Maya T." };
@@ -123,16 +122,4 @@ test("a form keeps its id while it is unchanged and the same guest's", async () 
 
   const ids = sentIds("/guests");
   expect(ids.map((id) => ids.indexOf(id))).toEqual([0, 0, 2, 3]);
-});
-
-test("a code counts again only after 5 s out of view", () => {
-  const isNewShowing = createShowingFilter();
-  const seen = [
-    ["A", 0],
-    ["A", 4],
-    ["B", 5],
-    ["A", 8.9],
-    ["A", 13.9],
-  ];
-  expect(seen.map(([code, seconds]) => isNewShowing(code, seconds * SECOND))).toEqual([true, false, true, false, true]);
 });

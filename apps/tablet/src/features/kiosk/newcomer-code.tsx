@@ -7,7 +7,7 @@ import { Text } from "~/design/text";
 import { space } from "~/design/theme";
 import { useShape } from "~/design/use-shape";
 
-export function MemberCard({ qrCode, memberNumber }: RegisteredGuest): ReactNode {
+export function NewcomerCode({ qrCode, memberNumber }: RegisteredGuest): ReactNode {
   const { isPortrait, isShort } = useShape();
   return (
     <Card title="Your code" aside>
