@@ -1,4 +1,5 @@
 import { MINUTE } from "@houselights/core/common/time";
+import { openStation } from "@dev/testing/station";
 import { TEST_PIN } from "@dev/testing/venue";
 import { expect, test } from "./support/fixtures";
 import { heading, holdCorner, openSettings, press, typePin } from "./support/kiosk";
@@ -50,4 +51,25 @@ test("Settings restarts the app in its role, and unpairs it", async ({ pairTable
   await press(tablet, "Unpair now");
   await expect(heading(tablet, "Pair this screen")).toBeVisible();
   expect((await venue.api.get("/screens")).body.items).toEqual([]);
+});
+
+test("unpairing on the tablet says which bumps would be lost, until they have been sent", async ({
+  pairTablet,
+  venue,
+}) => {
+  const grill = await openStation(venue);
+  await grill.order();
+  const tablet = await pairTablet(grill.assignment, { time: new Date() });
+  await expect(tablet.getByText("1 × Hot dog")).toBeVisible();
+  tablet.network.set("cut");
+  await tablet.getByText("1 × Hot dog").click();
+
+  await openSettings(tablet);
+  await tablet.getByRole("tab", { name: "Unpair" }).click();
+  await expect(tablet.getByText("1 bump couldn't be sent and would be lost.")).toBeVisible();
+
+  tablet.network.set("open");
+  await expect(tablet.getByText("would be lost")).toBeHidden();
+  const [ticket] = await grill.tickets();
+  expect(ticket.items.filter(({ bumpedAt }) => bumpedAt)).toMatchObject([{ name: "Hot dog" }]);
 });

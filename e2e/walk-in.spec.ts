@@ -147,3 +147,38 @@ test("against the fake server, a delay past 10 s sends the guest to the desk, an
   await expect(heading(kiosk, "Pair this screen")).toBeVisible();
   await fake.close();
 });
+
+test("a guest who is waiting for staff buys a visit, and paying at the till lets them in", async ({
+  venue,
+  pairTablet,
+  dashboard,
+}) => {
+  await venue.api.post("/products", DAY_PASS);
+  await venue.addGuest({ memberNumber: "1008" });
+  const kiosk = await pairTablet({ role: "kiosk" });
+
+  await lookUp(kiosk, "Member number", "1008");
+  await press(kiosk, "Buy a visit");
+  await press(kiosk, "Confirm");
+  await expect(heading(kiosk, "Pay at the counter")).toBeVisible();
+  await expect(heading(kiosk, "Your code")).toBeHidden();
+
+  await openPage(dashboard, "/dashboard/till");
+  await press(dashboard, "Mark paid");
+  await press(dashboard.getByRole("dialog"), "Paid");
+  await expect(dashboard.getByText("Order 1 paid")).toBeVisible();
+  expect((await venue.api.get("/checkins")).body.items).toMatchObject([{ status: "approved" }]);
+});
+
+test("a form that was walked away from is blank and unticked for the next guest", async ({ pairTablet }) => {
+  const kiosk = await pairTablet({ role: "kiosk" }, { time: new Date() });
+  await press(kiosk, "New here?");
+  await fillRegistration(kiosk, NOOR);
+  await kiosk.getByRole("checkbox").click();
+
+  await kiosk.clock.fastForward(60 * SECOND);
+  await press(kiosk, "New here?");
+
+  await expect(kiosk.getByLabel("Full name")).toHaveValue("");
+  await expect(kiosk.getByRole("checkbox")).not.toBeChecked();
+});
