@@ -4,7 +4,7 @@ import { standingOf } from "../guests/entitlement-standing";
 import { REFERRAL_REASONS, type ReferralReason } from "./reasons";
 import type { CheckIn, CheckInRequest } from "./schemas";
 
-export const DUPLICATE_WINDOW = 30 * MINUTE;
+const DUPLICATE_WINDOW = 30 * MINUTE;
 export const REFERRAL_LIFETIME = 5 * MINUTE;
 
 export interface Attempt extends CheckInRequest {

@@ -3,7 +3,7 @@ import { dateSchema } from "../common/schemas";
 import { DAY } from "../common/time";
 import { shiftDate, type TradingDay, tradingDay } from "../venues/calendar";
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 const USUAL_REPORT_DAYS = 30;
 
 /** Trading dates, both included. */

@@ -1,7 +1,7 @@
 import { MINUTE } from "../common/time";
 
 const ALLOWED_FAILURES = 5;
-export const LOCKOUT_LENGTH = MINUTE;
+const LOCKOUT_LENGTH = MINUTE;
 
 /** Wrong tries at a pairing code or the staff PIN. */
 export interface Lockout {
