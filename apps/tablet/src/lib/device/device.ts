@@ -68,7 +68,11 @@ export function createDevice({ serverUrl, secrets, cache, localNow = (): number 
     void storage.saveConfig({ config, clockOffset: clock.offset });
   }
 
-  link.socket.on("config", adopt);
+  link.socket.on("config", (received) => {
+    // The socket hears a role's events only from now, so a role that was taken up earlier over REST has missed some.
+    if (received.configVersion === store.getState().config?.configVersion) link.sync();
+    else adopt(received);
+  });
   link.onSync(async () => {
     const setClock = clock.startReading();
     const heldWhenAsked = store.getState().config;

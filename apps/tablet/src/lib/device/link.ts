@@ -24,6 +24,8 @@ export interface Link {
   socket: Socket<ServerToScreenEvents, ScreenToServerEvents>;
   /** Calls back whenever state should be read afresh over REST. Returns how to stop. */
   onSync: (listener: () => void) => () => void;
+  /** Calls them all now. */
+  sync: () => void;
   open: () => void;
   close: () => void;
   /** Drops the connection, if there is one, and tries again without waiting for the backoff. */
@@ -74,6 +76,7 @@ export function createLink(serverUrl: string, credential: Credential, now: () =>
   return {
     store,
     socket,
+    sync,
     onSync(listener) {
       syncListeners.add(listener);
       return (): void => void syncListeners.delete(listener);

@@ -100,3 +100,16 @@ test("a token that outlived a reinstall, with no config beside it, is dropped", 
   const { device } = await startTablet({ serverUrl: server.url, secrets });
   expect([device.store.getState().phase, secrets.items.size]).toEqual(["unpaired", 0]);
 });
+
+test("a config that arrives on the socket after REST has brought it makes the tablet read its state again", async ({
+  server,
+  venue,
+}) => {
+  const { device } = await startTablet({ serverUrl: server.url }, await venue.newPairingCode());
+  const readAgain = vi.fn();
+  device.link.onSync(readAgain);
+
+  for (const hear of device.link.socket.listeners("config")) hear(device.store.getState().config);
+
+  expect(readAgain).toHaveBeenCalledOnce();
+});
