@@ -22,6 +22,12 @@ export async function openPage(page, path) {
   const connected = page.waitForRequest("**/api/auth/get-session");
   await page.goto(path);
   await connected;
+  // The frame connects first. The page inside it streams in later, and React marks each element as it takes it over.
+  await page.waitForFunction(
+    () =>
+      !document.querySelector("main > [aria-label=Loading], body > [hidden][id]") &&
+      Object.keys(document.querySelector("main > :last-child") ?? {}).some((key) => key.startsWith("__reactFiber")),
+  );
 }
 
 export async function typePairingCode(tablet, code) {
