@@ -7,8 +7,8 @@ import type { Guest as GuestRow } from "@/generated/prisma/client";
 import { db, now } from "@/lib/runtime/runtime";
 import { rows, sql } from "@/lib/runtime/sql";
 import type { ActingVenue, Actor } from "@/lib/venues/actor";
-import { toEntitlement } from "./entitlements";
-import { guestsOf, nameColumns, newMemberNumber, newQrCode, toGuest } from "./guest-rows";
+import { findGuestRecords } from "./guest-records";
+import { guestsOf, nameColumns, newMemberNumber, newQrCode } from "./guest-rows";
 
 type DetailColumns = Partial<Pick<GuestRow, "email" | "phone" | "memberNumber" | "qrCode" | "dateOfBirth">>;
 
@@ -33,12 +33,9 @@ async function refuseTakenCodes(venue: ActingVenue, id: string, codes: DetailCol
 }
 
 export async function readGuest({ venue }: Actor, { id }: ById): Promise<GuestRecord> {
-  const guest = await db().guest.findUnique({
-    where: { id, ...guestsOf(venue) },
-    include: { entitlements: { orderBy: [{ validTo: "desc" }, { id: "asc" }] } },
-  });
+  const [guest] = await findGuestRecords({ id, ...guestsOf(venue) });
   if (!guest) throw notFound("guest");
-  return { ...toGuest(guest), entitlements: guest.entitlements.map(toEntitlement) };
+  return guest;
 }
 
 export async function createGuest(actor: Actor, request: NewGuest): Promise<GuestRecord> {

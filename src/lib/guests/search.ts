@@ -3,11 +3,9 @@ import { searchableName } from "@houselights/core/guests/names";
 import { isPhone, phoneReadings } from "@houselights/core/guests/phone";
 import type { GuestRecord, GuestSearch } from "@houselights/core/guests/schemas";
 import { PAGE_SIZE, toPage } from "@/lib/runtime/paging";
-import { db } from "@/lib/runtime/runtime";
 import { empty, join, rows, sql, type Sql } from "@/lib/runtime/sql";
 import type { Actor } from "@/lib/venues/actor";
-import { toEntitlement } from "./entitlements";
-import { toGuest } from "./guest-rows";
+import { findGuestRecords } from "./guest-records";
 
 const escapeLike = (text: string): string => text.replace(/[\\%_]/g, "\\$&");
 
@@ -32,10 +30,5 @@ export async function searchGuests({ venue }: Actor, { q, cursor }: GuestSearch)
       ${cursor ? sql`AND ("searchName", id) > (SELECT "searchName", id FROM "Guest" WHERE id = ${cursor} AND ${ours})` : empty}
     ORDER BY "searchName", id
     LIMIT ${PAGE_SIZE + 1}`);
-  const guests = await db().guest.findMany({
-    where: { id: { in: found.map(({ id }) => id) } },
-    include: { entitlements: { orderBy: { validTo: "desc" } } },
-    orderBy: [{ searchName: "asc" }, { id: "asc" }],
-  });
-  return toPage(guests.map((guest) => ({ ...toGuest(guest), entitlements: guest.entitlements.map(toEntitlement) })));
+  return toPage(await findGuestRecords({ id: { in: found.map(({ id }) => id) } }));
 }
