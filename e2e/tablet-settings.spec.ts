@@ -15,6 +15,8 @@ test("five wrong PINs lock the pad for 60 s across a restart, and Settings locks
   await expect(heading(tablet, "Staff PIN")).toBeHidden();
 
   await holdCorner(tablet);
+  // Holding the corner moved only the tablet's clock, and the lock runs on the server's.
+  server.clock.set(await tablet.evaluate(() => new Date().toISOString()));
   for (let tries = 0; tries < 5; tries++) {
     await typePin(tablet, "0000");
     await expect(tablet.getByRole("alert")).toBeVisible();
@@ -25,9 +27,8 @@ test("five wrong PINs lock the pad for 60 s across a restart, and Settings locks
   await expect(tablet.getByText(/Too many wrong PINs. Try again in [3-6]\d seconds/)).toBeVisible();
   await press(tablet, "Cancel");
 
-  // A reading of the server's clock that spans this jump takes half of it for the network's delay.
-  server.clock.advance(2 * MINUTE);
-  await tablet.clock.fastForward(2 * MINUTE);
+  server.clock.advance(MINUTE);
+  await tablet.clock.fastForward(MINUTE);
   await holdCorner(tablet);
   await typePin(tablet, TEST_PIN);
   await tablet.getByRole("tab", { name: "This screen" }).click();
